@@ -1,0 +1,28 @@
+import dayjs from 'dayjs';
+import type { Duration } from '../utils/formatDuration';
+import type { LocalDate } from './records';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Splits `milliseconds` into units. A negative value counts as zero. */
+export function splitDuration(milliseconds: number): Duration {
+  const total = Math.max(0, milliseconds);
+  return {
+    days: Math.floor(total / DAY_MS),
+    hours: Math.floor((total % DAY_MS) / HOUR_MS),
+    minutes: Math.floor((total % HOUR_MS) / MINUTE_MS),
+    seconds: Math.floor((total % MINUTE_MS) / SECOND_MS),
+  };
+}
+
+export function getLocalDate(date: Date | string): LocalDate {
+  return dayjs(date).format('YYYY-MM-DD');
+}
+
+/** Returns the local `timeOfDay` ("HH:mm") on the calendar day of `date`. */
+export function setTimeOfDay(date: Date | LocalDate, timeOfDay: string): Date {
+  return dayjs(`${getLocalDate(date)}T${timeOfDay}`).toDate();
+}

@@ -1,0 +1,8 @@
+/** `inactive` is the iOS state under system prompts and in the app switcher. */
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  getState(): LifecycleState;
+  /** Returns the function that unsubscribes `listener`. */
+  subscribe(listener: (state: LifecycleState) => void): () => void;
+}
