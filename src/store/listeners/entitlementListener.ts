@@ -1,0 +1,3 @@
+import type { StartListener } from '../types';
+
+export const startEntitlementListener: StartListener = () => () => undefined;
