@@ -1,0 +1,91 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import styled from 'styled-components/native';
+import type { DateTimePickerProps } from '../../services/DateTimePicker';
+import { useServices } from '../../services/Services';
+import { spacing } from '../../theme/spacing';
+import { Icon } from '../Icon';
+import { Stack } from '../Stack';
+import { useDateFormatter } from '../SystemSettings';
+import { ThemedText } from '../ThemedText';
+import { Touchable } from '../Touchable';
+import {
+  fieldBoxStyle,
+  FieldLabel,
+  FieldMessage,
+  type FieldBoxProps,
+} from './FieldParts';
+
+interface DateTimeFieldProps
+  extends Omit<DateTimePickerProps, 'value' | 'onClose'> {
+  /** While it is null, the field shows `placeholder` and the picker opens at the current time. */
+  value: Date | null;
+  placeholder?: string;
+  isOptional?: boolean;
+  error?: string;
+  hint?: string;
+}
+
+/** Shows a date or a time, and opens the phone's picker when pressed. */
+export function DateTimeField({
+  value,
+  placeholder,
+  isOptional,
+  error,
+  hint,
+  ...pickerProps
+}: DateTimeFieldProps): ReactElement {
+  const { DateTimePicker, clock } = useServices();
+  const { formatDateAs, formatDayAndTime } = useDateFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+  const { label, mode } = pickerProps;
+
+  function formatValue(date: Date): string {
+    return mode === 'datetime'
+      ? formatDayAndTime(date, clock.now())
+      : formatDateAs(mode === 'date' ? 'dateWithYear' : 'time', date);
+  }
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  const text = value === null ? placeholder : formatValue(value);
+  return (
+    <Stack gap="sm">
+      <FieldLabel label={label} isOptional={isOptional} />
+      <Box
+        aria-label={`${label}, ${text}`}
+        aria-expanded={isOpen}
+        $isFocused={isOpen}
+        $hasError={error !== undefined}
+        onPress={togglePicker}
+      >
+        <Icon icon={mode === 'time' ? Clock : Calendar} />
+        <ThemedText
+          variant="reading"
+          color={value === null ? 'secondaryText' : 'text'}
+        >
+          {text}
+        </ThemedText>
+      </Box>
+      {isOpen && (
+        <DateTimePicker
+          value={value ?? clock.now()}
+          onClose={() => setIsOpen(false)}
+          {...pickerProps}
+        />
+      )}
+      <FieldMessage error={error} hint={hint} />
+    </Stack>
+  );
+}
+
+const Box = styled(Touchable)<FieldBoxProps>`
+  ${fieldBoxStyle}
+  padding-top: ${spacing.sm}px;
+  padding-bottom: ${spacing.sm}px;
+`;

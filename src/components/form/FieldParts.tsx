@@ -1,0 +1,73 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { css } from 'styled-components/native';
+import { CONTROL_HEIGHT, radii, spacing } from '../../theme/spacing';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Icon } from '../Icon';
+import { Inline } from '../Stack';
+import { ThemedText } from '../ThemedText';
+
+export function FieldLabel({
+  label,
+  isOptional = false,
+}: {
+  label: string;
+  isOptional?: boolean;
+}): ReactElement {
+  return (
+    <Inline wraps gap="sm" align="baseline">
+      <ThemedText variant="label">{label}</ThemedText>
+      {isOptional && (
+        <ThemedText variant="caption" color="secondaryText">
+          Optional
+        </ThemedText>
+      )}
+    </Inline>
+  );
+}
+
+/** Shows and announces `error`, or shows `hint` while there is none. */
+export function FieldMessage({
+  error,
+  hint,
+}: {
+  error?: string;
+  hint?: string;
+}): ReactElement | null {
+  useAnnouncement(error);
+  if (error !== undefined) {
+    return (
+      <Inline gap="sm">
+        <Icon icon={CircleAlert} color="danger" size={16} />
+        <ThemedText variant="caption" color="danger">
+          {error}
+        </ThemedText>
+      </Inline>
+    );
+  }
+  return hint === undefined ? null : (
+    <ThemedText variant="caption" color="secondaryText">
+      {hint}
+    </ThemedText>
+  );
+}
+
+export interface FieldBoxProps {
+  $isFocused: boolean;
+  $hasError: boolean;
+}
+
+export const fieldBoxStyle = css<FieldBoxProps>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${spacing.md}px;
+  min-height: ${CONTROL_HEIGHT}px;
+  padding: 0 ${spacing.lg}px;
+  border-radius: ${radii.card}px;
+  border-width: 1.5px;
+  border-color: ${({ theme: { colors }, $isFocused, $hasError }) =>
+    ($hasError && colors.danger) ||
+    ($isFocused && colors.primary) ||
+    colors.inputBorder};
+  background-color: ${({ theme }) => theme.colors.surface};
+`;

@@ -1,0 +1,172 @@
+import type { LucideIcon } from 'lucide-react-native';
+import {
+  useContext,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  type View,
+} from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { countCharacters } from '../../domain/text';
+import { getLengthError } from '../../domain/validation';
+import { spacing } from '../../theme/spacing';
+import { fonts, textVariants } from '../../theme/typography';
+import { formatInteger } from '../../utils/formatCount';
+import { Icon } from '../Icon';
+import { FocusedFieldContext } from '../screen/FormScrollView';
+import { Inline, Stack } from '../Stack';
+import { ThemedText } from '../ThemedText';
+import {
+  fieldBoxStyle,
+  FieldLabel,
+  FieldMessage,
+  type FieldBoxProps,
+} from './FieldParts';
+
+export interface TextFieldProps
+  extends Omit<TextInputProps, 'maxLength' | 'multiline' | 'style'> {
+  label: string;
+  value: string;
+  /** Leaves `label` to screen readers, where a heading or a placeholder already names the field. */
+  isLabelHidden?: boolean;
+  isOptional?: boolean;
+  error?: string;
+  hint?: string;
+  /** Text over this limit is kept, with a message. */
+  characterLimit?: number;
+  /** Shows the character count only near `characterLimit`. */
+  isCountQuiet?: boolean;
+  /** Makes the field multiline, at least this many lines high. */
+  lineCount?: number;
+  /** The height, in lines, from which a multiline field scrolls. */
+  maxLineCount?: number;
+  icon?: LucideIcon;
+  /** A control at the end of the field. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+const { fontSize, lineHeight, maxScale } = textVariants.reading;
+const VERTICAL_PADDING = spacing.md;
+const QUIET_COUNT_THRESHOLD = 0.8;
+
+function getHeight(lineCount: number): number {
+  return lineCount * lineHeight + 2 * VERTICAL_PADDING;
+}
+
+export function TextField({
+  label,
+  value,
+  isLabelHidden = false,
+  isOptional,
+  error,
+  hint,
+  characterLimit,
+  isCountQuiet = false,
+  lineCount,
+  maxLineCount = 10,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors, mode } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const containerRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+  const characterCount = countCharacters(value);
+  const isOverLimit =
+    characterLimit !== undefined && characterCount > characterLimit;
+  const shownError = isOverLimit
+    ? getLengthError(value, characterLimit)
+    : error;
+  const isCountShown =
+    characterLimit !== undefined &&
+    (!isCountQuiet || characterCount >= characterLimit * QUIET_COUNT_THRESHOLD);
+
+  const inputStyle: TextStyle = {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: 0,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    // iOS clips a single-line input that has a line height.
+    ...(lineCount !== undefined && {
+      lineHeight,
+      minHeight: getHeight(lineCount),
+      maxHeight: getHeight(maxLineCount),
+      textAlignVertical: 'top',
+    }),
+  };
+
+  return (
+    <Stack ref={containerRef} collapsable={false} gap="sm">
+      {!isLabelHidden && <FieldLabel label={label} isOptional={isOptional} />}
+      <Box $isFocused={isFocused} $hasError={shownError !== undefined}>
+        {icon && <Icon icon={icon} color="secondaryText" />}
+        <TextInput
+          aria-label={label}
+          value={value}
+          multiline={lineCount !== undefined}
+          style={inputStyle}
+          maxFontSizeMultiplier={maxScale}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.primary}
+          keyboardAppearance={mode}
+          underlineColorAndroid="transparent"
+          autoComplete="off"
+          importantForAutofill="no"
+          onFocus={event => {
+            setIsFocused(true);
+            setFocusedField(containerRef.current);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            setFocusedField(null);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing && <Trailing>{trailing}</Trailing>}
+      </Box>
+      {(isCountShown || shownError !== undefined || hint !== undefined) && (
+        <Inline gap="md" align="flex-start">
+          <Stack isFlexible>
+            <FieldMessage error={shownError} hint={hint} />
+          </Stack>
+          {isCountShown && (
+            <ThemedText
+              variant="cell"
+              weight="regular"
+              color={isOverLimit ? 'danger' : 'secondaryText'}
+            >
+              {formatInteger(characterCount)} / {formatInteger(characterLimit)}
+            </ThemedText>
+          )}
+        </Inline>
+      )}
+    </Stack>
+  );
+}
+
+const Box = styled.View<FieldBoxProps>`
+  ${fieldBoxStyle}
+`;
+
+const Trailing = styled.View`
+  margin: 0 -${spacing.md}px 0 -${spacing.sm}px;
+`;

@@ -1,0 +1,64 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { radii, spacing } from '../../theme/spacing';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { ContentColumn } from '../screen/ContentColumn';
+import { ThemedText } from '../ThemedText';
+import { SUN_RADIUS, SunriseScene } from './SunriseScene';
+
+interface IllustratedHeaderProps {
+  /** The height of the hills that shows above the panel. */
+  horizonHeight?: number;
+  /** See SunriseScene. */
+  sunRise?: number;
+  /** Keeps all children above the sun. Without it, the last line must leave the right third free. */
+  isFullWidth?: boolean;
+}
+
+/** The header of a PanelScreen. It grows with its children. */
+export function IllustratedHeader({
+  horizonHeight = 48,
+  sunRise = 0.1,
+  isFullWidth = false,
+  children,
+}: PropsWithChildren<IllustratedHeaderProps>): ReactElement {
+  const isAboveSun = useIsLargeText() || isFullWidth;
+  const hillHeight = horizonHeight + radii.panel;
+  const sunClearance = isAboveSun ? SUN_RADIUS * (1 + sunRise) - spacing.sm : 0;
+  return (
+    <View style={{ paddingBottom: hillHeight + spacing.sm + sunClearance }}>
+      <SunriseScene
+        hillHeight={hillHeight}
+        sunRise={sunRise}
+        sunPosition="right"
+      />
+      <ContentColumn>{children}</ContentColumn>
+    </View>
+  );
+}
+
+/** A title and a subtitle that leave room for the sun. */
+export function HeaderTitle({
+  title,
+  subtitle,
+}: {
+  title: string;
+  subtitle: string;
+}): ReactElement {
+  return (
+    <TitleBlock $isBesideSun={!useIsLargeText()}>
+      <ThemedText role="heading" variant="title" color="onScene">
+        {title}
+      </ThemedText>
+      <ThemedText variant="smallLabel" weight="regular" color="onScene">
+        {subtitle}
+      </ThemedText>
+    </TitleBlock>
+  );
+}
+
+const TitleBlock = styled.View<{ $isBesideSun: boolean }>`
+  max-width: ${({ $isBesideSun }) => ($isBesideSun ? 68 : 100)}%;
+  padding: ${spacing.md}px 0 0 ${spacing.xs}px;
+`;

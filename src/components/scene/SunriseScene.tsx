@@ -1,0 +1,121 @@
+import { memo, useId, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, {
+  Circle,
+  Defs,
+  Ellipse,
+  LinearGradient,
+  Path,
+  RadialGradient,
+  Stop,
+} from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
+import { Sky } from './Sky';
+
+interface SunriseSceneProps {
+  /** The height of the hills from the bottom of the parent. */
+  hillHeight: number;
+  /** 0 half hides the sun behind the hills; 1 lifts it just clear of them. */
+  sunRise: number;
+  sunPosition: 'center' | 'right';
+  sunRadius?: number;
+}
+
+export const SUN_RADIUS = 33;
+/** For each sun position: its x, and the back hill's height there as a fraction of `hillHeight`. */
+const SUN_ANCHORS = {
+  center: { left: '50%', hillFraction: 0.76 },
+  right: { left: '78%', hillFraction: 0.86 },
+} as const;
+
+/** Fills its parent with the sky, the sun and three layers of hills. It needs no measuring. */
+export const SunriseScene = memo(function RenderSunriseScene({
+  hillHeight,
+  sunRise,
+  sunPosition,
+  sunRadius = SUN_RADIUS,
+}: SunriseSceneProps): ReactElement {
+  const { colors } = useTheme();
+  const id = useId();
+  const { left, hillFraction } = SUN_ANCHORS[sunPosition];
+  const glowRadiusX = sunRadius * 6;
+  const glowRadiusY = sunRadius * 3.6;
+  const center = { cx: glowRadiusX, cy: glowRadiusY };
+  const sunStyle: ViewStyle = {
+    position: 'absolute',
+    left,
+    marginLeft: -glowRadiusX,
+    bottom: hillHeight * hillFraction + sunRise * sunRadius - glowRadiusY,
+  };
+  return (
+    <View aria-hidden style={styles.scene}>
+      <Sky />
+      <View style={sunStyle}>
+        <Svg width={glowRadiusX * 2} height={glowRadiusY * 2}>
+          <Defs>
+            <RadialGradient id={`${id}glow`}>
+              <Stop offset="0" stopColor={colors.skyGlow} stopOpacity={0.8} />
+              <Stop
+                offset="0.45"
+                stopColor={colors.skyGlow}
+                stopOpacity={0.26}
+              />
+              <Stop offset="1" stopColor={colors.skyGlow} stopOpacity={0} />
+            </RadialGradient>
+            <LinearGradient id={`${id}sun`} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.sunTop} />
+              <Stop offset="1" stopColor={colors.sunBottom} />
+            </LinearGradient>
+          </Defs>
+          <Ellipse
+            {...center}
+            rx={glowRadiusX}
+            ry={glowRadiusY}
+            fill={`url(#${id}glow)`}
+          />
+          <Circle
+            {...center}
+            r={sunRadius * 1.4}
+            fill={colors.sunTop}
+            opacity={0.16}
+          />
+          <Circle {...center} r={sunRadius} fill={`url(#${id}sun)`} />
+        </Svg>
+      </View>
+      <View style={styles.hills}>
+        <Svg
+          width="100%"
+          height={hillHeight}
+          viewBox="0 0 390 100"
+          preserveAspectRatio="none"
+        >
+          <Path
+            d="M0 20C30 4 62 0 98 7C140 15 165 26 215 25C275 24 320 6 360 2C372 1 382 1 390 3V100H0Z"
+            fill={colors.hillBack}
+          />
+          <Path
+            d="M0 44C50 50 90 36 150 29C210 22 250 33 300 35C335 36 365 34 390 30V100H0Z"
+            fill={colors.hillMiddle}
+          />
+          <Path
+            d="M0 43C45 36 90 46 150 53C215 60 260 54 310 50C345 47 370 50 390 54V100H0Z"
+            fill={colors.hillFront}
+          />
+        </Svg>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  scene: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    overflow: 'hidden',
+  },
+  // The overlap hides the seam that rounding leaves under the hills.
+  hills: { position: 'absolute', left: 0, right: 0, bottom: -1 },
+});

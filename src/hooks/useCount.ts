@@ -1,0 +1,30 @@
+import { useRef } from 'react';
+import type { Profile, Run } from '../domain/records';
+import { useAppSelector } from '../store/hooks';
+import { selectCurrentRun } from '../store/selectors/runs';
+
+/** Keeps the last value for the render between "Delete all data" and the screen's unmount. */
+function useLastDefined<Value>(
+  value: Value | null | undefined,
+  name: string,
+): Value {
+  const valueRef = useRef(value);
+  valueRef.current = value ?? valueRef.current;
+  if (valueRef.current === null || valueRef.current === undefined) {
+    throw new Error(`${name} is not available before onboarding`);
+  }
+  return valueRef.current;
+}
+
+/** For screens that exist only after onboarding. */
+export function useProfile(): Profile {
+  return useLastDefined(
+    useAppSelector(state => state.profile),
+    'profile',
+  );
+}
+
+/** For screens that exist only after onboarding. */
+export function useCurrentRun(): Run {
+  return useLastDefined(useAppSelector(selectCurrentRun), 'currentRun');
+}
