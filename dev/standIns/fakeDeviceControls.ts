@@ -1,0 +1,28 @@
+import type { DeviceControls } from '../../src/services/DeviceControls';
+
+export interface FakeDeviceControls extends DeviceControls {
+  isKeptAwake: boolean;
+  hapticCueCount: number;
+  isTimeZoneChanged: boolean;
+  restartCount: number;
+}
+
+export function createFakeDeviceControls(): FakeDeviceControls {
+  const controls: FakeDeviceControls = {
+    isKeptAwake: false,
+    hapticCueCount: 0,
+    isTimeZoneChanged: false,
+    restartCount: 0,
+    setKeepAwake(isEnabled) {
+      controls.isKeptAwake = isEnabled;
+    },
+    playHapticCue() {
+      controls.hapticCueCount += 1;
+    },
+    hasTimeZoneChanged: () => controls.isTimeZoneChanged,
+    restartRuntime() {
+      controls.restartCount += 1;
+    },
+  };
+  return controls;
+}

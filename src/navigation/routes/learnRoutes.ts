@@ -1,0 +1,3 @@
+export const learnTabs = {};
+
+export const learnScreens = {};

@@ -1,0 +1,5 @@
+export const settingsTabs = {};
+
+export const settingsScreens = {};
+
+export const documentScreens = {};

@@ -1,0 +1,3 @@
+export const writeTabs = {};
+
+export const writeScreens = {};

@@ -1,0 +1,3 @@
+export function NextSessionCard(): null {
+  return null;
+}

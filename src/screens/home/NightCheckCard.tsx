@@ -1,0 +1,3 @@
+export function NightCheckCard(): null {
+  return null;
+}
