@@ -1,1 +1,3 @@
-export const helplineScreens = {};
+import { HelplinesScreen } from '../../screens/common/helplines/HelplinesScreen';
+
+export const helplineScreens = { Helplines: HelplinesScreen };

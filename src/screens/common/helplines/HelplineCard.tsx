@@ -1,0 +1,58 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { Card } from '../../../components/Card';
+import { Stack } from '../../../components/Stack';
+import { ThemedText } from '../../../components/ThemedText';
+import type { Helpline } from '../../../content/helplines';
+import { usePhoneActions } from '../../../hooks/usePhoneActions';
+import { NumberRow } from './NumberRow';
+
+interface HelplineCardProps {
+  helpline: Helpline;
+  canCall: boolean;
+}
+
+export function HelplineCard({
+  helpline: { name, audience, dial, text, hours, cost },
+  canCall,
+}: HelplineCardProps): ReactElement {
+  const { callNumber, textNumber } = usePhoneActions();
+  return (
+    <Card>
+      <Stack gap="xs">
+        <ThemedText role="heading" variant="label">
+          {name}
+        </ThemedText>
+        <ThemedText variant="caption">{audience}</ThemedText>
+        <ThemedText variant="caption" color="secondaryText">
+          {hours} · {cost}
+        </ThemedText>
+      </Stack>
+      {dial !== null && (
+        <NumberRow
+          label={`Call ${dial}`}
+          phoneNumber={dial}
+          helplineName={name}
+          icon={Phone}
+          isAvailable={canCall}
+          onOpen={() => callNumber(dial)}
+        />
+      )}
+      {text !== null && (
+        <NumberRow
+          // Some messaging apps drop the prefilled body, so the label shows the keyword too.
+          label={
+            text.keyword === null
+              ? `Text ${text.number}`
+              : `Text ${text.keyword} to ${text.number}`
+          }
+          phoneNumber={text.number}
+          helplineName={name}
+          icon={MessageSquare}
+          onOpen={() => textNumber(text.number, text.keyword)}
+        />
+      )}
+    </Card>
+  );
+}

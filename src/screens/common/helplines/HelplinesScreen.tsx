@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import Shield from 'lucide-react-native/icons/shield';
+import type { ReactElement } from 'react';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { Screen } from '../../../components/screen/Screen';
+import { TopBar } from '../../../components/screen/TopBar';
+import { ThemedText } from '../../../components/ThemedText';
+import { useAppSelector } from '../../../store/hooks';
+import { selectIsOnboarded } from '../../../store/selectors/startup';
+import { HelplineList } from './HelplineList';
+
+export function HelplinesScreen(): ReactElement {
+  const navigation = useNavigation();
+  const isOnboarded = useAppSelector(selectIsOnboarded);
+  return (
+    <Screen header={<TopBar title="Helplines" onExit={navigation.goBack} />}>
+      <HelplineList />
+      {isOnboarded && (
+        <Card>
+          <Row
+            icon={Shield}
+            tone="success"
+            title="Your safety plan"
+            subtitle="An advocate at a helpline can help with it"
+            onPress={() => navigation.navigate('SafetyPlan')}
+          />
+        </Card>
+      )}
+      <ThemedText variant="caption" color="secondaryText" align="center">
+        Morrow is not a crisis line, and none of these services is run by us.
+      </ThemedText>
+    </Screen>
+  );
+}
