@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import type { IsoTimestamp } from './records';
 import { resolveContactTime } from './runs';
-import { createTextSchema } from './validation';
+import { createRuleSchema, createTextSchema } from './validation';
 
 export const CONTACT_NOTE_LIMIT = 500;
 
@@ -19,4 +19,22 @@ export function getContactTimeError(
   return resolveContactTime(contactAt, runStartAt, now) === null
     ? `Choose a time between ${runStartText} and now.`
     : undefined;
+}
+
+/** The schema of a corrected start, which is the contact that ended the run from `previousStartAt`. */
+export function createCorrectedStartSchema(
+  previousStartAt: IsoTimestamp,
+  now: Date,
+  previousStartText: string,
+): Joi.ObjectSchema {
+  return Joi.object({
+    startAt: createRuleSchema<IsoTimestamp>(startAt =>
+      getContactTimeError(
+        new Date(startAt),
+        previousStartAt,
+        now,
+        previousStartText,
+      ),
+    ),
+  });
 }

@@ -26,3 +26,8 @@ export function getLocalDate(date: Date | string): LocalDate {
 export function setTimeOfDay(date: Date | LocalDate, timeOfDay: string): Date {
   return dayjs(`${getLocalDate(date)}T${timeOfDay}`).toDate();
 }
+
+/** Returns a Date that shows `timeOfDay` ("HH:mm"), on a day without a daylight-saving change. */
+export function getTimeOfDayDate(timeOfDay: string): Date {
+  return setTimeOfDay('2027-01-05', timeOfDay);
+}

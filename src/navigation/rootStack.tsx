@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { OnboardingIntroScreen } from '../screens/onboarding/OnboardingIntroScreen';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOnboarded } from '../store/selectors/startup';
 import { helplineScreens } from './routes/helplineRoutes';
@@ -18,6 +17,7 @@ import {
 import { themeScreens } from './routes/themeRoutes';
 import { urgeScreens } from './routes/urgeRoutes';
 import { writeScreens, writeTabs } from './routes/writeRoutes';
+import { SetupStack } from './setupStack';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator({
@@ -52,7 +52,7 @@ export const RootStack = createNativeStackNavigator({
   groups: {
     Onboarding: {
       if: useIsOnboarding,
-      screens: { Intro: OnboardingIntroScreen, ...commonScreens },
+      screens: { Setup: SetupStack, ...commonScreens },
     },
     Main: {
       if: useIsOnboarded,

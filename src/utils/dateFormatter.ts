@@ -40,6 +40,8 @@ export interface DateFormatter {
   formatDay(date: DateInput, now: Date): string;
   /** The result of formatDay followed by the time. */
   formatDayAndTime(date: DateInput, now: Date): string;
+  /** "8 Jan 2027, 9:30 PM" */
+  formatTimestamp(date: DateInput): string;
 }
 
 export function createDateFormatter(
@@ -74,5 +76,12 @@ export function createDateFormatter(
     return `${formatDay(date, now)}, ${formatDateAs('time', date)}`;
   }
 
-  return { formatDateAs, formatDay, formatDayAndTime };
+  function formatTimestamp(date: DateInput): string {
+    return `${formatDateAs('shortDateWithYear', date)}, ${formatDateAs(
+      'time',
+      date,
+    )}`;
+  }
+
+  return { formatDateAs, formatDay, formatDayAndTime, formatTimestamp };
 }

@@ -47,16 +47,12 @@ function ContactForm({
 }: Pick<ContactSheetProps, 'onClose'>): ReactElement {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
-  const { formatDateAs } = useDateFormatter();
+  const { formatTimestamp } = useDateFormatter();
   const now = useNow(MINUTE_MS);
   // The form keeps the run that it opened with, so a second confirmation cannot end the new one.
   const [run] = useState(useCurrentRun());
   // Not part of the draft: a time picked and cancelled days ago must not be the next default.
   const [contactAt, setContactAt] = useState<Date | null>(null);
-  const runStartText = `${formatDateAs(
-    'shortDateWithYear',
-    run.startAt,
-  )}, ${formatDateAs('time', run.startAt)}`;
   const { days } = getElapsedTime(run.startAt, now);
   const [timeError, setTimeError] = useState<string>();
 
@@ -84,7 +80,7 @@ function ContactForm({
       contactAt ?? confirmedAt,
       run.startAt,
       confirmedAt,
-      runStartText,
+      formatTimestamp(run.startAt),
     );
     setTimeError(error);
     if (error === undefined) {

@@ -1,0 +1,48 @@
+export const MAX_GOAL_DAYS = 3650;
+export const GOAL_PRESETS = [14, 30, 60, 90] as const;
+
+export interface GoalValues {
+  goalChoice: (typeof GOAL_PRESETS)[number] | 'custom' | 'open';
+  customGoal: string;
+}
+
+/** The code points of zero in the Arabic-Indic, Persian and Devanagari digits of number pads. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966];
+const DAY_COUNT_PATTERN = /^(\d+|\d[,.'’ ]\d{3})( ?days?)?$/i;
+
+function convertToAsciiDigits(text: string): string {
+  return [...text.normalize('NFKC')]
+    .map(character => {
+      const digits = ZERO_CODE_POINTS.map(
+        zero => character.charCodeAt(0) - zero,
+      );
+      return digits.find(digit => digit >= 0 && digit <= 9) ?? character;
+    })
+    .join('');
+}
+
+/** Parses a typed goal, such as "45", "1,000" or "45 days". Returns undefined outside 1 to MAX_GOAL_DAYS. */
+export function parseGoalDays(text: string): number | undefined {
+  const match = DAY_COUNT_PATTERN.exec(convertToAsciiDigits(text).trim());
+  const days = Number(match?.[1].replace(/\D/g, ''));
+  return days >= 1 && days <= MAX_GOAL_DAYS ? days : undefined;
+}
+
+/** Returns the goal of validated `values`, or null for an open-ended count. */
+export function getGoalDays({
+  goalChoice,
+  customGoal,
+}: GoalValues): number | null {
+  if (goalChoice === 'custom') {
+    return parseGoalDays(customGoal) ?? null;
+  }
+  return goalChoice === 'open' ? null : goalChoice;
+}
+
+export function getGoalValues(goalDays: number | null): GoalValues {
+  const goalChoice =
+    goalDays === null ? 'open' : GOAL_PRESETS.find(days => days === goalDays);
+  return goalChoice === undefined
+    ? { goalChoice: 'custom', customGoal: String(goalDays) }
+    : { goalChoice, customGoal: '' };
+}
