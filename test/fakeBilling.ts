@@ -1,3 +1,4 @@
+import { createEmitter } from '../dev/standIns/createEmitter';
 import type { Entitlement } from '../src/domain/records';
 import { DAY_MS } from '../src/domain/time';
 import type { Billing } from '../src/services/Billing';
@@ -19,11 +20,15 @@ export interface FakeBilling extends Billing {
   /** Whether the store account has an active subscription. */
   isSubscribed: boolean;
   isTrialUsed: boolean;
+  /** Changes `isSubscribed` from outside the app, as an approval or a refund does, and reports it. */
+  changeSubscription(isSubscribed: boolean): void;
 }
 
 const SLOW_RESPONSE_MS = 60_000;
 
 export function createFakeBilling(clock: Clock): FakeBilling {
+  const changeEmitter = createEmitter<void>();
+
   async function connectToStore(): Promise<void> {
     if (billing.outcome === 'unreachable') {
       throw new Error('The store is set to be unreachable');
@@ -52,6 +57,8 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   }
 
   const billing: FakeBilling = {
+    storeName: 'App Store',
+    subscriptionPageUrl: 'https://store.example/subscriptions',
     outcome: 'success',
     isSubscribed: false,
     isTrialUsed: false,
@@ -79,6 +86,11 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     },
     restore: fetchEntitlement,
     currentEntitlement: fetchEntitlement,
+    subscribeToChanges: changeEmitter.subscribe,
+    changeSubscription(isSubscribed) {
+      billing.isSubscribed = isSubscribed;
+      changeEmitter.emit();
+    },
   };
   return billing;
 }

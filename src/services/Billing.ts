@@ -1,4 +1,8 @@
 import type { Entitlement } from '../domain/records';
+import { SECOND_MS } from '../domain/time';
+
+/** The limit on a query to the store. It never applies to the store's own purchase or sign-in sheet. */
+export const STORE_TIMEOUT_MS = 15 * SECOND_MS;
 
 export interface BillingPeriod {
   count: number;
@@ -17,10 +21,16 @@ export type PurchaseResult =
   | { outcome: 'success'; entitlement: Entitlement }
   | { outcome: 'cancelled' | 'pending' | 'refused' };
 
-/** The app store's billing. Each method rejects when the store is unreachable. */
+/** The app store's billing. Each promise rejects when the store is unreachable. */
 export interface Billing {
+  storeName: 'App Store' | 'Google Play';
+  /** The store's page for changing or cancelling the subscription. */
+  subscriptionPageUrl: string;
   getOffer(): Promise<Offer>;
   buy(): Promise<PurchaseResult>;
-  restore(): Promise<Entitlement>;
+  /** Resolves to null if the user cancels the store's sign-in prompt. */
+  restore(): Promise<Entitlement | null>;
   currentEntitlement(): Promise<Entitlement>;
+  /** Reports changes made outside `buy`, such as an approval or a refund. Returns the function that unsubscribes. */
+  subscribeToChanges(listener: () => void): () => void;
 }
