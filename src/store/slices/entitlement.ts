@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { Entitlement } from '../../domain/records';
 
 const initialState: Entitlement = {
@@ -18,3 +22,13 @@ export const entitlementSlice = createSlice({
 });
 
 export const { entitlementVerified } = entitlementSlice.actions;
+
+/** Makes the entitlement listener query the store. */
+export const entitlementCheckRequested = createAction(
+  'entitlement/checkRequested',
+);
+
+/** A purchase or a restore returned an entitlement, which is newer than any check in flight. */
+export const entitlementCheckSuperseded = createAction(
+  'entitlement/checkSuperseded',
+);

@@ -1,0 +1,53 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
+import { useAnnouncement } from '../../components/hooks/useAnnouncement';
+import type { BillingStatus } from './useBillingActions';
+
+interface Notice {
+  message: string;
+  isError?: boolean;
+}
+
+const NOTICES: Partial<Record<BillingStatus, Notice>> = {
+  cancelled: { message: "Purchase canceled. You weren't charged." },
+  pending: {
+    message:
+      'Your purchase is waiting for approval or payment. Pro starts once it goes through.',
+  },
+  refused: {
+    message:
+      "The store didn't accept the purchase. Check your payment method and purchase settings.",
+    isError: true,
+  },
+  nothingToRestore: {
+    message:
+      "We found no active subscription. Check that you're signed in to the store account that bought it.",
+  },
+  unreachable: {
+    message:
+      "We couldn't reach the store. Check your connection and try again.",
+    isError: true,
+  },
+};
+
+/** Shows and announces an outcome that did not give Pro. */
+export function BillingNotice({
+  status,
+}: {
+  status: BillingStatus;
+}): ReactElement | null {
+  const notice = NOTICES[status];
+  useAnnouncement(notice?.message);
+  if (notice === undefined) {
+    return null;
+  }
+  return (
+    <Banner
+      message={notice.message}
+      icon={notice.isError ? CircleAlert : Info}
+      tone={notice.isError ? 'warning' : 'primary'}
+    />
+  );
+}
