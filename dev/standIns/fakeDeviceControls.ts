@@ -4,6 +4,7 @@ export interface FakeDeviceControls extends DeviceControls {
   isKeptAwake: boolean;
   hapticCueCount: number;
   isTimeZoneChanged: boolean;
+  isTextFieldFocused: boolean;
   restartCount: number;
 }
 
@@ -12,6 +13,7 @@ export function createFakeDeviceControls(): FakeDeviceControls {
     isKeptAwake: false,
     hapticCueCount: 0,
     isTimeZoneChanged: false,
+    isTextFieldFocused: false,
     restartCount: 0,
     setKeepAwake(isEnabled) {
       controls.isKeptAwake = isEnabled;
@@ -20,6 +22,7 @@ export function createFakeDeviceControls(): FakeDeviceControls {
       controls.hapticCueCount += 1;
     },
     hasTimeZoneChanged: () => controls.isTimeZoneChanged,
+    isEditingText: () => controls.isTextFieldFocused,
     restartRuntime() {
       controls.restartCount += 1;
     },
