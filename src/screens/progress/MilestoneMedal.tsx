@@ -1,0 +1,76 @@
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs } from 'react-native-svg';
+import { ProgressRing } from '../../components/ProgressRing';
+import { Stack } from '../../components/Stack';
+import { ThemedText } from '../../components/ThemedText';
+import type { TimelineEntry } from '../../domain/milestoneTimeline';
+import { VerticalGradient } from './VerticalGradient';
+
+interface MilestoneMedalProps {
+  entry: TimelineEntry;
+  /** The fill of the ring, 0 to 1, if `entry` is the next milestone. */
+  nextProgress: number;
+  size: number;
+}
+
+const TEXT_COLORS = {
+  reached: 'onSun',
+  next: 'primaryText',
+  future: 'secondaryText',
+} as const;
+
+/** A decorative sun for a reached milestone, or a ring for one ahead. */
+export function MilestoneMedal({
+  entry: { days, status },
+  nextProgress,
+  size,
+}: MilestoneMedalProps): ReactElement {
+  const gradientId = useId();
+  const label = (
+    <ThemedText
+      variant="label"
+      weight="semibold"
+      color={TEXT_COLORS[status]}
+      maxFontSizeMultiplier={1.1}
+    >
+      {days}
+    </ThemedText>
+  );
+  if (status !== 'reached') {
+    return (
+      <View aria-hidden>
+        <ProgressRing
+          size={size}
+          strokeWidth={status === 'next' ? 3.5 : 1.5}
+          progress={status === 'next' ? nextProgress : 0}
+        >
+          {label}
+        </ProgressRing>
+      </View>
+    );
+  }
+  return (
+    <Stack
+      aria-hidden
+      align="center"
+      justify="center"
+      style={{ width: size, height: size }}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <Svg width={size} height={size}>
+          <Defs>
+            <VerticalGradient id={gradientId} top="sunTop" bottom="sunBottom" />
+          </Defs>
+          <Circle
+            cx={size / 2}
+            cy={size / 2}
+            r={size / 2}
+            fill={`url(#${gradientId})`}
+          />
+        </Svg>
+      </View>
+      {label}
+    </Stack>
+  );
+}

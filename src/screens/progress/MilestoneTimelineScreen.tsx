@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/screen/Screen';
+import { TopBar } from '../../components/screen/TopBar';
+import { Stack } from '../../components/Stack';
+import { ThemedText } from '../../components/ThemedText';
+import { HiddenHistoryRow } from '../common/HiddenHistoryRow';
+import { TimelineRow } from './TimelineRow';
+import { useMilestoneTimeline } from './useMilestoneTimeline';
+
+export function MilestoneTimelineScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { entries, hiddenCount, now, nextProgress } = useMilestoneTimeline();
+  return (
+    <Screen header={<TopBar title="Milestones" onExit={navigation.goBack} />}>
+      <ThemedText variant="caption" color="secondaryText">
+        {entries.length > 0
+          ? 'What some people notice along the way. Not promises.'
+          : 'You have passed every milestone, and your count carries on.'}
+      </ThemedText>
+      <HiddenHistoryRow count={hiddenCount} noun="milestone" />
+      <Stack>
+        {entries.map((entry, index) => (
+          <TimelineRow
+            key={entry.days}
+            entry={entry}
+            followingEntry={entries[index + 1]}
+            nextProgress={nextProgress}
+            now={now}
+          />
+        ))}
+      </Stack>
+    </Screen>
+  );
+}
