@@ -20,8 +20,8 @@ export interface PaletteColors {
 /** The colors of the illustration and of whatever is drawn on it, in both modes. */
 const sceneColors = {
   onScene: '#FFFFFF',
-  /** The fill of a control on the illustration. */
-  sceneControl: '#FFFFFF26',
+  /** The fill of a control on the illustration. Translucent white would lighten the brightest skies below 4.5:1. */
+  sceneControl: '#ADADC236',
   sunTop: '#FFF1CF',
   sunBottom: '#FFB870',
   onSun: '#5C2B05',

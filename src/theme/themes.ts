@@ -1,5 +1,7 @@
+import { canUseTheme } from '../domain/freeLimits';
+import type { Profile } from '../domain/records';
 import { MODE_COLORS, type ColorMode, type ThemeColors } from './colors';
-import { DEFAULT_PALETTE, type Palette } from './palettes';
+import { PALETTES, type Palette } from './palettes';
 
 export interface Theme {
   id: string;
@@ -14,7 +16,7 @@ declare module 'styled-components/native' {
   export interface DefaultTheme extends Theme {}
 }
 
-export function createTheme(palette: Palette, mode: ColorMode): Theme {
+function createTheme(palette: Palette, mode: ColorMode): Theme {
   const { id, name, colors } = palette[mode];
   return {
     id,
@@ -26,7 +28,46 @@ export function createTheme(palette: Palette, mode: ColorMode): Theme {
   };
 }
 
-export const DEFAULT_THEMES: Record<ColorMode, Theme> = {
-  light: createTheme(DEFAULT_PALETTE, 'light'),
-  dark: createTheme(DEFAULT_PALETTE, 'dark'),
-};
+const THEME_PAIRS: Record<ColorMode, Theme>[] = PALETTES.map(palette => ({
+  light: createTheme(palette, 'light'),
+  dark: createTheme(palette, 'dark'),
+}));
+
+export const DEFAULT_THEMES: Record<ColorMode, Theme> = THEME_PAIRS[0];
+
+export const THEMES: readonly Theme[] = THEME_PAIRS.flatMap(
+  ({ light, dark }) => [light, dark],
+);
+
+export type ThemeSettings = Pick<
+  Profile,
+  'themeId' | 'followsSystemColorScheme'
+>;
+
+/** Returns the theme that `settings` ask for, with or without Pro. An unknown `themeId` gives the default. */
+export function getPreferredTheme(
+  { themeId, followsSystemColorScheme }: ThemeSettings,
+  systemMode: ColorMode,
+): Theme {
+  const pair = THEME_PAIRS.find(
+    ({ light, dark }) => light.id === themeId || dark.id === themeId,
+  );
+  if (pair === undefined) {
+    return DEFAULT_THEMES[systemMode];
+  }
+  const chosenMode = pair.light.id === themeId ? 'light' : 'dark';
+  return pair[followsSystemColorScheme ? systemMode : chosenMode];
+}
+
+/** Returns the theme to show. Without Pro, a Pro theme falls back to the default of the same mode. */
+export function getActiveTheme(
+  settings: ThemeSettings | null,
+  systemMode: ColorMode,
+  isPro: boolean,
+): Theme {
+  if (settings === null) {
+    return DEFAULT_THEMES[systemMode];
+  }
+  const theme = getPreferredTheme(settings, systemMode);
+  return canUseTheme(theme.id, isPro) ? theme : DEFAULT_THEMES[theme.mode];
+}

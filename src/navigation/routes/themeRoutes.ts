@@ -1,1 +1,3 @@
-export const themeScreens = {};
+import { ThemesScreen } from '../../screens/settings/themes/ThemesScreen';
+
+export const themeScreens = { Themes: ThemesScreen };
