@@ -1,13 +1,13 @@
-export interface PasscodeRecord {
+import type { FailedAttempts } from '../domain/passcode';
+
+export interface PasscodeRecord extends FailedAttempts {
   passcode: string;
-  failedAttemptCount: number;
-  /** Epoch milliseconds of the latest wrong attempt. */
-  lastFailedAt: number | null;
 }
 
 /** The Keychain or Keystore. Each method rejects when it is unavailable. */
 export interface PasscodeStore {
   readRecord(): Promise<PasscodeRecord | null>;
+  /** If it rejects, the previous record remains. */
   writeRecord(record: PasscodeRecord): Promise<void>;
   clearRecord(): Promise<void>;
 }

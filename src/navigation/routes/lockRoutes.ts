@@ -1,1 +1,3 @@
-export const lockScreens = {};
+import { AppLockScreen } from '../../screens/lock/AppLockScreen';
+
+export const lockScreens = { AppLock: AppLockScreen };
