@@ -6,12 +6,12 @@ export interface GoalValues {
   customGoal: string;
 }
 
-/** The code points of zero in the Arabic-Indic, Persian and Devanagari digits of number pads. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966];
-const DAY_COUNT_PATTERN = /^(\d+|\d[,.'’ ]\d{3})( ?days?)?$/i;
+/** The code points of zero in the Arabic-Indic, Persian, Devanagari and full-width digits of number pads. */
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0xff10];
+const DAY_COUNT_PATTERN = /^(\d+|[1-9][,.'’\s]\d{3})(\s?days?)?$/i;
 
 function convertToAsciiDigits(text: string): string {
-  return [...text.normalize('NFKC')]
+  return [...text]
     .map(character => {
       const digits = ZERO_CODE_POINTS.map(
         zero => character.charCodeAt(0) - zero,
