@@ -55,6 +55,8 @@ function restoreSavedState(
   ) as (keyof PersistedState)[]) {
     Object.assign(restoredState, { [name]: savedState[name] });
   }
+  // The store's answer is true whether or not it is saved; the next write includes it.
+  restoredState.entitlement = state.entitlement;
   const drafts = { ...savedState.drafts, ...state.drafts };
   // A new drafts object would start another write, so an unchanged one is reused.
   restoredState.drafts = shallowEqual(drafts, state.drafts)
