@@ -1,14 +1,17 @@
 import Joi from 'joi';
-import type { IncidentEntry, JournalEntry, Trigger } from './records';
+import type { IncidentEntry, JournalEntry, Trigger, UrgeLog } from './records';
 import { getLocalDate } from './time';
 import { createRuleSchema, createTextSchema } from './validation';
 
-/** A collection that has a list and an editor in the Write tab. */
-export type EditableCollection =
-  | 'journalEntries'
-  | 'incidentEntries'
-  | 'triggers'
-  | 'urgeLogs';
+/** The record type of each collection that has a list and an editor in the Write tab. */
+export interface EditableRecords {
+  journalEntries: JournalEntry;
+  incidentEntries: IncidentEntry;
+  triggers: Trigger;
+  urgeLogs: UrgeLog;
+}
+
+export type EditableCollection = keyof EditableRecords;
 
 export type WriteCollection = EditableCollection | 'pretendMessages';
 

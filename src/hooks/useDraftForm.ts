@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useLatestCallback } from '../components/hooks/useLatestCallback';
+import { trimText } from '../domain/text';
 import { useServices } from '../services/Services';
 import { useAppDispatch, useAppStore } from '../store/hooks';
 import { discardDraft, saveDraft } from '../store/thunks/drafts';
@@ -24,6 +25,13 @@ export interface DraftForm<Values> extends SchemaForm<Values> {
   isDraftRestored: boolean;
   /** Returns to the initial values and removes the draft. */
   discardChanges(): void;
+}
+
+/** Surrounding whitespace is not saved, so it alone does not make a draft. */
+function serializeTrimmed(values: object): string {
+  return JSON.stringify(values, (_key, value: unknown) =>
+    typeof value === 'string' ? trimText(value) : value,
+  );
 }
 
 /** A form whose JSON-serializable values survive Back and a killed app until they are saved. */
@@ -66,7 +74,7 @@ export function useDraftForm<Values extends object>({
     }
     writtenValuesRef.current = form.values;
     const isUnchanged =
-      JSON.stringify(form.values) === JSON.stringify(initialValues);
+      serializeTrimmed(form.values) === serializeTrimmed(initialValues);
     dispatch(
       isUnchanged ? discardDraft(draftKey) : saveDraft(draftKey, form.values),
     );

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { FieldMessage } from '../../components/form/FieldParts';
+import { Inline, Stack } from '../../components/Stack';
+import { ThemedText } from '../../components/ThemedText';
+import { countCharacters } from '../../domain/text';
+import { getLengthError } from '../../domain/validation';
+import { formatInteger } from '../../utils/formatCount';
+
+interface TextStatusProps {
+  text: string;
+  characterLimit: number;
+  error?: string;
+}
+
+/** The character count of `text`, beside its length error or `error`. */
+export function TextStatus({
+  text,
+  characterLimit,
+  error,
+}: TextStatusProps): ReactElement {
+  const lengthError = getLengthError(text, characterLimit);
+  return (
+    <Inline gap="md" align="flex-start">
+      <Stack isFlexible>
+        <FieldMessage error={lengthError ?? error} />
+      </Stack>
+      <ThemedText
+        variant="cell"
+        weight="regular"
+        color={lengthError ? 'danger' : 'secondaryText'}
+      >
+        {formatInteger(countCharacters(text))} / {formatInteger(characterLimit)}
+      </ThemedText>
+    </Inline>
+  );
+}
