@@ -4,6 +4,7 @@ import type {
   NotificationRoute,
   Notifier,
 } from '../../src/services/Notifier';
+import { createEventBuffer } from '../../src/utils/createEventBuffer';
 
 export interface ScheduledNotification {
   id: string;
@@ -21,21 +22,22 @@ export interface FakeNotifier extends Notifier {
   settingsOpenCount: number;
   /** Pending notifications, earliest first. */
   getScheduled(): ScheduledNotification[];
-  /** Delivers the pending notification `id` and presses it. */
+  /** Notifications that were delivered and are neither pressed nor removed. */
+  getDelivered(): ScheduledNotification[];
+  /** Delivers each pending notification whose `fireAt` is not after `now`. */
+  deliverDueNotifications(now: Date): void;
+  /** Presses the notification `id`, delivering it first if it is pending. */
   fire(id: string): void;
 }
 
 export function createFakeNotifier(): FakeNotifier {
   const scheduled = new Map<string, ScheduledNotification>();
-  let pressListener: ((route: NotificationRoute) => void) | undefined;
-  let heldRoute: NotificationRoute | undefined;
+  const delivered = new Map<string, ScheduledNotification>();
+  const pressBuffer = createEventBuffer<NotificationRoute>();
 
-  function deliverHeldRoute(): void {
-    const route = heldRoute;
-    if (route && pressListener) {
-      heldRoute = undefined;
-      pressListener(route);
-    }
+  function removeNotification(id: string): void {
+    scheduled.delete(id);
+    delivered.delete(id);
   }
 
   async function countSettingsOpen(): Promise<void> {
@@ -52,10 +54,12 @@ export function createFakeNotifier(): FakeNotifier {
         scheduled.set(id, { id, fireAt, title, body, route });
       }
     },
-    async cancel(id) {
-      scheduled.delete(id);
+    cancel: async id => removeNotification(id),
+    async cancelAll() {
+      scheduled.clear();
+      delivered.clear();
+      pressBuffer.clear();
     },
-    cancelAll: async () => scheduled.clear(),
     getScheduledIds: async () => [...scheduled.keys()],
     permission: async () => notifier.permissionState,
     async requestPermission() {
@@ -67,21 +71,27 @@ export function createFakeNotifier(): FakeNotifier {
     openPermissionSettings: countSettingsOpen,
     getExactTimingStatus: async () => notifier.exactTimingStatus,
     openExactTimingSettings: countSettingsOpen,
-    subscribeToPress(listener) {
-      pressListener = listener;
-      deliverHeldRoute();
-      return () => {
-        pressListener = undefined;
-      };
-    },
+    subscribeToPress: pressBuffer.subscribe,
     getScheduled: () =>
       [...scheduled.values()].sort(
         (first, second) => first.fireAt.getTime() - second.fireAt.getTime(),
       ),
+    getDelivered: () => [...delivered.values()],
+    deliverDueNotifications(now) {
+      for (const notification of notifier.getScheduled()) {
+        if (notification.fireAt <= now) {
+          scheduled.delete(notification.id);
+          delivered.set(notification.id, notification);
+        }
+      }
+    },
     fire(id) {
-      heldRoute = scheduled.get(id)?.route;
-      scheduled.delete(id);
-      deliverHeldRoute();
+      const notification = delivered.get(id) ?? scheduled.get(id);
+      if (notification === undefined) {
+        throw new Error(`No pending or delivered notification has id "${id}"`);
+      }
+      removeNotification(id);
+      pressBuffer.emit(notification.route);
     },
   };
   return notifier;

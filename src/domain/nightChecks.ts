@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import Joi from 'joi';
+import { FREE_HISTORY_DAYS } from './freeLimits';
 import type { LocalDate } from './records';
 import { DAY_MS, getLocalDate, setTimeOfDay } from './time';
 import { createRuleSchema, createTextSchema } from './validation';
@@ -11,7 +12,9 @@ const MORNING_START_TIME = '05:00';
 
 export const nightCheckSchema = Joi.object({
   keptDistance: createRuleSchema<boolean | null>(keptDistance =>
-    keptDistance === null ? 'Choose Yes or No.' : undefined,
+    keptDistance === null
+      ? 'Did you keep your distance? Choose Yes or No.'
+      : undefined,
   ),
   note: createTextSchema(NIGHT_NOTE_LIMIT),
 });
@@ -69,4 +72,9 @@ export function getBestStreak(nightDates: LocalDate[]): number {
     }
   }
   return bestStreak;
+}
+
+/** Returns the oldest night that shows without Pro while the night of `openDate` is open. */
+export function getFirstFreeNightDate(openDate: LocalDate): LocalDate {
+  return addDays(openDate, 1 - FREE_HISTORY_DAYS);
 }

@@ -1,9 +1,8 @@
+import type { ReminderRoute } from '../domain/reminders';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-/** The screen that a notification opens. */
-export type NotificationRoute =
-  | { name: 'NightCheck' }
-  | { name: 'Milestone'; days: number };
+export type NotificationRoute = ReminderRoute;
 
 /** Android's exact alarm permission; `unsupported` where timing is always exact. */
 export type ExactTimingStatus = 'enabled' | 'disabled' | 'unsupported';
@@ -17,8 +16,9 @@ export interface Notifier {
     body: string,
     route: NotificationRoute,
   ): Promise<void>;
+  /** Cancels the notification `id`, pending or delivered. */
   cancel(id: string): Promise<void>;
-  /** Cancels pending notifications and removes delivered ones. */
+  /** Cancels pending notifications, removes delivered ones and discards a press that has no listener yet. */
   cancelAll(): Promise<void>;
   getScheduledIds(): Promise<string[]>;
   permission(): Promise<NotificationPermission>;
@@ -26,6 +26,6 @@ export interface Notifier {
   openPermissionSettings(): Promise<void>;
   getExactTimingStatus(): Promise<ExactTimingStatus>;
   openExactTimingSettings(): Promise<void>;
-  /** Delivers each press once, including a press from before the subscription. */
+  /** Delivers each press once to the one listener, including the last press from before the subscription. */
   subscribeToPress(listener: (route: NotificationRoute) => void): () => void;
 }

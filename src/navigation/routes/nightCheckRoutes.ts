@@ -1,1 +1,7 @@
-export const nightCheckScreens = {};
+import { NightCheckScreen } from '../../screens/nightCheck/NightCheckScreen';
+import { PastChecksScreen } from '../../screens/nightCheck/PastChecksScreen';
+
+export const nightCheckScreens = {
+  NightCheck: NightCheckScreen,
+  PastChecks: PastChecksScreen,
+};
