@@ -1,0 +1,61 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/Icon';
+import { Inline, Stack } from '../../components/Stack';
+import { Tag } from '../../components/Tag';
+import { ThemedText } from '../../components/ThemedText';
+import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/spacing';
+
+interface OptionTileProps {
+  label: string;
+  icon: LucideIcon;
+  tone?: Tone;
+  hasHelpedBefore?: boolean;
+  onPress(): void;
+}
+
+/** On a narrower screen, half a row cannot hold the icon beside the longest word. */
+const MIN_WIDTH_FOR_ICON = 360;
+
+export function HelpedBeforeTag(): ReactElement {
+  return (
+    <Inline>
+      <Tag label="Helped before" tone="success" />
+    </Inline>
+  );
+}
+
+/** One cell of a Grid of choices. */
+export function OptionTile({
+  label,
+  icon,
+  tone,
+  hasHelpedBefore = false,
+  onPress,
+}: OptionTileProps): ReactElement {
+  const hasIcon = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ICON;
+  return (
+    <Card gap="xs" style={styles.tile} onPress={onPress}>
+      <Inline gap="sm">
+        {hasIcon && <IconCircle icon={icon} tone={tone} size="small" />}
+        <Stack isFlexible>
+          <ThemedText variant="smallLabel">{label}</ThemedText>
+        </Stack>
+      </Inline>
+      {hasHelpedBefore && <HelpedBeforeTag />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: 64,
+    padding: spacing.md - 2,
+  },
+});

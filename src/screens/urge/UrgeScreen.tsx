@@ -1,0 +1,148 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import Wind from 'lucide-react-native/icons/wind';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { useAccessibilityFocus } from '../../components/hooks/useAccessibilityFocus';
+import { Dialog } from '../../components/overlay/Dialog';
+import { PanelScreen } from '../../components/screen/PanelScreen';
+import { showToast } from '../../components/Toast';
+import { getRunStatus } from '../../domain/runs';
+import { useCurrentRun } from '../../hooks/useCount';
+import { useServices } from '../../services/Services';
+import { useAppStore } from '../../store/hooks';
+import { selectCurrentRun } from '../../store/selectors/runs';
+import { ContactSheet } from '../common/ContactSheet';
+import { RulesCard } from '../common/RulesCard';
+import { NextStepCard } from './NextStepCard';
+import { ReasonHeader } from './ReasonHeader';
+import { TriggerPlansCard } from './TriggerPlansCard';
+import { UrgeClosing } from './UrgeClosing';
+import { UrgeOptions } from './UrgeOptions';
+import { UrgeTypeGrid } from './UrgeTypeGrid';
+import { useUrge } from './useUrge';
+
+type Outcome = 'resisted' | 'reachedOut' | 'reachedOutBeforeStart';
+
+export function UrgeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const { clock } = useServices();
+  const run = useCurrentRun();
+  const urge = useUrge();
+  // Held here because the header remounts with the scroll view, and must take focus only once.
+  const reasonRef = useAccessibilityFocus();
+  const [savedOutcome, setSavedOutcome] = useState<Outcome>();
+  const [blockedExit, setBlockedExit] = useState<NavigationAction>();
+  const hasActed = urge.actionTaken !== 'none';
+
+  usePreventRemove(hasActed && savedOutcome === undefined, ({ data }) =>
+    setBlockedExit(data.action),
+  );
+
+  async function finishUrge(outcome: Outcome): Promise<void> {
+    if (await urge.saveOutcome(outcome !== 'resisted')) {
+      setBlockedExit(undefined);
+      setSavedOutcome(outcome);
+    }
+  }
+
+  function finishReachedOut(): Promise<void> {
+    const isUpcoming = getRunStatus(run, clock.now()) === 'upcoming';
+    return finishUrge(isUpcoming ? 'reachedOutBeforeStart' : 'reachedOut');
+  }
+
+  function startBreathing(): void {
+    urge.recordAction('exercise');
+    navigation.navigate('Exercise', {
+      exerciseId: 'counting',
+      startsAtOnce: true,
+    });
+  }
+
+  function openHelplines(): void {
+    urge.recordAction('helpline');
+    navigation.navigate('Helplines');
+  }
+
+  function closeContactSheet(): void {
+    if (selectCurrentRun(store.getState())?.id === run.id) {
+      showToast('Urge saved. Your count is unchanged.');
+    }
+    navigation.goBack();
+  }
+
+  if (savedOutcome === 'resisted' || savedOutcome === 'reachedOutBeforeStart') {
+    return <UrgeClosing hasResisted={savedOutcome === 'resisted'} />;
+  }
+
+  const resistedButton = (
+    <Button label="Did not reach out" onPress={() => finishUrge('resisted')} />
+  );
+  const reachedOutButton = (
+    <Button variant="outline" label="Reached out" onPress={finishReachedOut} />
+  );
+  return (
+    <>
+      <PanelScreen
+        scrollKey={urge.urgeType ?? 'none'}
+        header={<ReasonHeader reasonRef={reasonRef} onHelp={openHelplines} />}
+        footer={
+          hasActed || urge.urgeType !== null ? (
+            <ButtonRow>
+              {reachedOutButton}
+              {resistedButton}
+            </ButtonRow>
+          ) : (
+            <Button
+              icon={Wind}
+              label="Breathe with me first"
+              onPress={startBreathing}
+            />
+          )
+        }
+      >
+        {urge.urgeType === null ? (
+          <UrgeTypeGrid
+            onChoose={urge.chooseType}
+            onBreathe={hasActed ? startBreathing : undefined}
+          />
+        ) : (
+          <>
+            <NextStepCard
+              urgeType={urge.urgeType}
+              isDone={urge.isStepDone}
+              onToggle={urge.toggleStep}
+              onChangeType={() => urge.chooseType(null)}
+            />
+            <UrgeOptions onUse={urge.recordAction} />
+            <RulesCard />
+            <TriggerPlansCard />
+          </>
+        )}
+      </PanelScreen>
+      <Dialog
+        isOpen={blockedExit !== undefined}
+        title="How did it go?"
+        message="Either answer is saved to your urge history. Neither resets your count by itself."
+        onClose={() => setBlockedExit(undefined)}
+      >
+        {resistedButton}
+        {reachedOutButton}
+        <Button
+          variant="text"
+          label="Skip"
+          onPress={() => blockedExit && navigation.dispatch(blockedExit)}
+        />
+      </Dialog>
+      <ContactSheet
+        isOpen={savedOutcome === 'reachedOut'}
+        onClose={closeContactSheet}
+      />
+    </>
+  );
+}
