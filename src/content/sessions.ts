@@ -48,6 +48,8 @@ export interface Session {
   title: string;
   summary: string;
   minutes: number;
+  /** One line, shown when the session is completed. */
+  takeaway: string;
   steps: SessionStep[];
 }
 

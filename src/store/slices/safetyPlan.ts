@@ -5,7 +5,7 @@ export const safetyPlanSlice = createSlice({
   name: 'safetyPlan',
   initialState: null as SafetyPlan | null,
   reducers: {
-    safetyPlanSaved: (_state, { payload }: PayloadAction<SafetyPlan>) =>
+    safetyPlanSaved: (_state, { payload }: PayloadAction<SafetyPlan | null>) =>
       payload,
   },
 });

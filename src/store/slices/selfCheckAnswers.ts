@@ -10,7 +10,9 @@ export const selfCheckAnswersSlice = createSlice({
     selfCheckAnswerSaved(state, { payload }: PayloadAction<SelfCheckAnswer>) {
       state[payload.statementId] = payload;
     },
+    selfCheckAnswersCleared: () => initialState,
   },
 });
 
-export const { selfCheckAnswerSaved } = selfCheckAnswersSlice.actions;
+export const { selfCheckAnswerSaved, selfCheckAnswersCleared } =
+  selfCheckAnswersSlice.actions;
