@@ -34,7 +34,7 @@ const cardStyle: ViewStyle = {
   flexDirection: 'row',
   alignItems: 'center',
   paddingVertical: spacing.sm,
-  boxShadow: '0 6px 24px rgba(8, 9, 26, 0.3)',
+  boxShadow: '0 6px 20px rgba(8, 9, 26, 0.22)',
 };
 
 function renderToast({

@@ -51,6 +51,8 @@ export function LineListField({
           characterLimit={characterLimit}
           isCountQuiet
           autoFocus={index === addedIndex}
+          lineCount={1}
+          submitBehavior="blurAndSubmit"
           returnKeyType="done"
           onChangeText={text =>
             onChange(

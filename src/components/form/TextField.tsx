@@ -16,6 +16,7 @@ import {
 import styled, { useTheme } from 'styled-components/native';
 import { countCharacters } from '../../domain/text';
 import { getLengthError } from '../../domain/validation';
+import { useServices } from '../../services/Services';
 import { spacing } from '../../theme/spacing';
 import { fonts, textVariants } from '../../theme/typography';
 import { formatInteger } from '../../utils/formatCount';
@@ -57,8 +58,11 @@ const { fontSize, lineHeight, maxScale } = textVariants.reading;
 const VERTICAL_PADDING = spacing.md;
 const QUIET_COUNT_THRESHOLD = 0.8;
 
-function getHeight(lineCount: number): number {
-  return lineCount * lineHeight + 2 * VERTICAL_PADDING;
+function getHeight(lineCount: number, fontScale: number): number {
+  return (
+    lineCount * lineHeight * Math.min(fontScale, maxScale) +
+    2 * VERTICAL_PADDING
+  );
 }
 
 export function TextField({
@@ -79,6 +83,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, mode } = useTheme();
+  const { useFontScale } = useServices();
+  const fontScale = useFontScale();
   const [isFocused, setIsFocused] = useState(false);
   const containerRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
@@ -106,8 +112,8 @@ export function TextField({
     // iOS clips a single-line input that has a line height.
     ...(lineCount !== undefined && {
       lineHeight,
-      minHeight: getHeight(lineCount),
-      maxHeight: getHeight(maxLineCount),
+      minHeight: getHeight(lineCount, 1),
+      maxHeight: getHeight(maxLineCount, fontScale),
       textAlignVertical: 'top',
     }),
   };

@@ -7,6 +7,7 @@ import Svg, {
   LinearGradient,
   Path,
   RadialGradient,
+  Rect,
   Stop,
 } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
@@ -22,6 +23,7 @@ interface SunriseSceneProps {
 }
 
 export const SUN_RADIUS = 33;
+const TOP_FADE_HEIGHT = 44;
 /** For each sun position: its x, and the back hill's height there as a fraction of `hillHeight`. */
 const SUN_ANCHORS = {
   center: { left: '50%', hillFraction: 0.76 },
@@ -82,6 +84,18 @@ export const SunriseScene = memo(function RenderSunriseScene({
           <Circle {...center} r={sunRadius} fill={`url(#${id}sun)`} />
         </Svg>
       </View>
+      {/* Fades the glow into the solid sky behind the status bar, where a short header would cut it off. */}
+      <View style={styles.topFade}>
+        <Svg width="100%" height={TOP_FADE_HEIGHT}>
+          <Defs>
+            <LinearGradient id={`${id}fade`} x1="0" y1="0" x2="0" y2="1">
+              <Stop offset="0" stopColor={colors.skyStart} />
+              <Stop offset="1" stopColor={colors.skyStart} stopOpacity={0} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${id}fade)`} />
+        </Svg>
+      </View>
       <View style={styles.hills}>
         <Svg
           width="100%"
@@ -116,6 +130,7 @@ const styles = StyleSheet.create({
     left: 0,
     overflow: 'hidden',
   },
+  topFade: { position: 'absolute', left: 0, right: 0, top: 0 },
   // The overlap hides the seam that rounding leaves under the hills.
   hills: { position: 'absolute', left: 0, right: 0, bottom: -1 },
 });

@@ -39,6 +39,7 @@ export function OnboardingIntroScreen(): ReactElement {
 
   return (
     <SceneScreen
+      sunRise={1.3}
       skyContent={
         <>
           <ThemedText role="heading" variant="display" color="onScene">

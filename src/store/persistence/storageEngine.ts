@@ -20,7 +20,7 @@ export interface StorageEngine {
   waitForWrite(): Promise<boolean>;
   /** The storage interface of redux-persist, for use without serialization after a load or a clear. */
   getItem(): Promise<PersistedState>;
-  setItem(key: string, state: PersistedState): Promise<boolean>;
+  setItem(key: string, state: PersistedState): Promise<void>;
   removeItem(): Promise<boolean>;
 }
 
@@ -33,7 +33,6 @@ export function createStorageEngine({
   const database = createRowDatabase(storage);
   let savedState = createInitialState();
   let queueTail: Promise<unknown> = Promise.resolve();
-  let pendingWrite: Promise<boolean> | null = null;
   // A rollback or a clear increments this, which cancels queued writes of the discarded state.
   let generation = 0;
 
@@ -43,11 +42,6 @@ export function createStorageEngine({
     const result = queueTail.then(operation);
     queueTail = result.catch(() => undefined);
     return result;
-  }
-
-  function cancelQueuedWrites(): void {
-    generation += 1;
-    pendingWrite = null;
   }
 
   function loadState(): Promise<{ isEmpty: boolean }> {
@@ -60,28 +54,27 @@ export function createStorageEngine({
     });
   }
 
-  function setItem(
-    _key: string,
-    stagedState: PersistedState,
-  ): Promise<boolean> {
+  function setItem(_key: string, stagedState: PersistedState): Promise<void> {
     // redux-persist mutates stagedState in place.
     const state = { ...stagedState };
     const enqueuedGeneration = generation;
-    pendingWrite = enqueueOperation(async () => {
+    return enqueueOperation(async () => {
       if (enqueuedGeneration !== generation) {
-        return false;
+        return;
       }
       try {
         await database.writeRows(getRowChanges(savedState, state));
         savedState = state;
-        return true;
       } catch {
-        cancelQueuedWrites();
+        generation += 1;
         onRollback(savedState);
-        return false;
       }
     });
-    return pendingWrite;
+  }
+
+  function waitForWrite(): Promise<boolean> {
+    const enqueuedGeneration = generation;
+    return enqueueOperation(async () => enqueuedGeneration === generation);
   }
 
   function clearState(): Promise<boolean> {
@@ -92,7 +85,7 @@ export function createStorageEngine({
         return false;
       }
       savedState = createInitialState();
-      cancelQueuedWrites();
+      generation += 1;
       onClear();
       return true;
     });
@@ -101,7 +94,7 @@ export function createStorageEngine({
   return {
     loadState,
     clearState,
-    waitForWrite: () => pendingWrite ?? Promise.resolve(true),
+    waitForWrite,
     getItem: () => Promise.resolve(savedState),
     setItem,
     removeItem: clearState,
