@@ -42,7 +42,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     const now = clock.now();
     return {
       isPro: billing.isSubscribed,
-      trialUsed: billing.isTrialUsed,
+      trialUsed: billing.isTrialUsed || billing.isSubscribed,
       expiresAt: billing.isSubscribed
         ? new Date(now.getTime() + 30 * DAY_MS).toISOString()
         : null,

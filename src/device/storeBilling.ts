@@ -64,13 +64,14 @@ export function createStoreBilling(clock: Clock): Billing {
    * error. So an answer counts only if the phone is online and the store also serves the offer.
    */
   async function fetchEntitlement(): Promise<Entitlement> {
-    if (!(await NativeStoreBilling.isOnline())) {
-      throw new Error('The entitlement cannot be verified while offline');
-    }
-    const [purchases, offer] = await Promise.all([
+    const [isOnline, purchases, offer] = await Promise.all([
+      NativeStoreBilling.isOnline(),
       fetchPurchases(),
       fetchOffer(),
     ]);
+    if (!isOnline) {
+      throw new Error('The entitlement cannot be verified while offline');
+    }
     return createEntitlement(
       purchases,
       offer && describeOffer(offer),

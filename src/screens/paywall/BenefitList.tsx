@@ -60,9 +60,6 @@ export function BenefitList({
           </Inline>
         );
       })}
-      <ThemedText variant="caption" color="secondaryText">
-        Your count, urge help and helplines are always free.
-      </ThemedText>
     </Stack>
   );
 }

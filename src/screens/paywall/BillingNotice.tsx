@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
+import { useIsPro } from '../../hooks/useIsPro';
 import type { BillingStatus } from './useBillingActions';
 
 interface Notice {
@@ -11,19 +12,18 @@ interface Notice {
 }
 
 const NOTICES: Partial<Record<BillingStatus, Notice>> = {
-  cancelled: { message: "Purchase canceled. You weren't charged." },
+  cancelled: { message: 'You canceled, so nothing was charged.' },
   pending: {
     message:
-      'Your purchase is waiting for approval or payment. Pro starts once it goes through.',
+      'Waiting for approval or payment. Pro starts once it goes through.',
   },
   refused: {
     message:
-      "The store didn't accept the purchase. Check your payment method and purchase settings.",
+      "The store didn't accept the purchase. Check your payment settings.",
     isError: true,
   },
   nothingToRestore: {
-    message:
-      "We found no active subscription. Check that you're signed in to the store account that bought it.",
+    message: 'We found no active subscription on this store account.',
   },
   unreachable: {
     message:
@@ -38,7 +38,9 @@ export function BillingNotice({
 }: {
   status: BillingStatus;
 }): ReactElement | null {
-  const notice = NOTICES[status];
+  // Pro can arrive later, which makes every other notice untrue.
+  const isObsolete = useIsPro() && status !== 'unreachable';
+  const notice = isObsolete ? undefined : NOTICES[status];
   useAnnouncement(notice?.message);
   if (notice === undefined) {
     return null;

@@ -12,6 +12,7 @@ import { ThemedText } from '../../components/ThemedText';
 import type { Offer } from '../../services/Billing';
 import { useServices } from '../../services/Services';
 import { spacing } from '../../theme/spacing';
+import { BillingNotice } from './BillingNotice';
 import {
   formatBilledPrice,
   formatPeriod,
@@ -24,98 +25,105 @@ const LOAD_ERROR_TITLE = "We couldn't load the price";
 
 /** The price, the purchase button and their terms, or the loading or error state. */
 export function OfferSection({
-  actions,
-}: {
-  actions: BillingActions;
-}): ReactElement {
-  const { colors } = useTheme();
-  const { offerState, loadOffer } = useOffer();
-  useAnnouncement(
-    offerState.status === 'failed' ? LOAD_ERROR_TITLE : undefined,
-  );
-
-  switch (offerState.status) {
-    case 'loading':
-      return (
-        <LoadingArea
-          accessible
-          role="progressbar"
-          aria-label="Loading the price"
-        >
-          <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-          <ThemedText variant="caption" color="secondaryText">
-            Loading the price…
-          </ThemedText>
-        </LoadingArea>
-      );
-    case 'failed':
-      return (
-        <>
-          <Card>
-            <Row
-              icon={CloudOff}
-              tone="warning"
-              title={LOAD_ERROR_TITLE}
-              subtitle="Check that you're online and signed in to the store."
-            />
-          </Card>
-          <Button label="Try again" onPress={loadOffer} />
-        </>
-      );
-    case 'loaded':
-      return <LoadedOffer offer={offerState.offer} actions={actions} />;
-  }
-}
-
-function LoadedOffer({
-  offer,
   actions: { status, isBusy, buyPro },
 }: {
-  offer: Offer;
   actions: BillingActions;
 }): ReactElement {
-  const { billing } = useServices();
-  const { trialPeriod } = offer;
-  const purchaseLabel = trialPeriod ? 'Start free trial' : 'Subscribe';
+  const { offerState, loadOffer } = useOffer();
+  const offer = offerState.status === 'loaded' ? offerState.offer : undefined;
+  const isBuying = status === 'buying';
+  const purchaseLabel = offer?.trialPeriod ? 'Start free trial' : 'Subscribe';
   return (
     <>
-      <Card isSelected accessible>
-        <Inline wraps gap="sm" justify="space-between">
-          <PriceText>
-            <ThemedText variant="heading">
-              {formatBilledPrice(offer)}
-            </ThemedText>
-            <ThemedText variant="caption" color="secondaryText">
-              {trialPeriod ? 'after your free trial' : 'starting today'}
-            </ThemedText>
-          </PriceText>
-          {trialPeriod && (
-            <Tag tone="success" label={`${formatPeriod(trialPeriod)} free`} />
-          )}
-        </Inline>
+      {offerState.status === 'loading' && <LoadingIndicator />}
+      {offerState.status === 'failed' && <LoadError onRetry={loadOffer} />}
+      {offer && (
+        <>
+          <PriceCard offer={offer} />
+          <Button
+            label={isBuying ? 'Waiting for the store…' : purchaseLabel}
+            isLoading={isBuying}
+            disabled={isBusy}
+            onPress={buyPro}
+          />
+        </>
+      )}
+      <BillingNotice status={status} />
+      {offer && <OfferTerms offer={offer} />}
+    </>
+  );
+}
+
+function LoadingIndicator(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <LoadingArea accessible role="progressbar" aria-label="Loading the price">
+      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      <ThemedText variant="caption" color="secondaryText">
+        Loading the price…
+      </ThemedText>
+    </LoadingArea>
+  );
+}
+
+function LoadError({ onRetry }: { onRetry(): void }): ReactElement {
+  useAnnouncement(LOAD_ERROR_TITLE);
+  return (
+    <>
+      <Card accessible>
+        <Row
+          icon={CloudOff}
+          tone="warning"
+          title={LOAD_ERROR_TITLE}
+          subtitle="Check that you're online and signed in to the store."
+        />
       </Card>
-      <Button
-        label={status === 'buying' ? 'Waiting for the store…' : purchaseLabel}
-        isLoading={status === 'buying'}
-        disabled={isBusy}
-        onPress={buyPro}
-      />
+      <Button label="Try again" onPress={onRetry} />
+    </>
+  );
+}
+
+function PriceCard({ offer }: { offer: Offer }): ReactElement {
+  const { trialPeriod } = offer;
+  return (
+    <Card isSelected accessible>
+      <Inline wraps gap="sm" justify="space-between">
+        <PriceText>
+          <ThemedText variant="heading">{formatBilledPrice(offer)}</ThemedText>
+          <ThemedText variant="caption" color="secondaryText">
+            {trialPeriod ? 'after your free trial' : 'starting today'}
+          </ThemedText>
+        </PriceText>
+        {trialPeriod && (
+          <Tag tone="success" label={`${formatPeriod(trialPeriod)} free`} />
+        )}
+      </Inline>
+    </Card>
+  );
+}
+
+function OfferTerms({ offer }: { offer: Offer }): ReactElement {
+  const { billing } = useServices();
+  return (
+    <Stack gap="xs">
       <ThemedText
         variant="tag"
         weight="regular"
         color="secondaryText"
         align="center"
       >
-        {formatRenewalTerms(offer, billing.storeName)} Receipts reach anyone who
-        shares that account.
+        {formatRenewalTerms(offer, billing.storeName)}
       </ThemedText>
-    </>
+      <ThemedText variant="tag" align="center">
+        Receipts reach anyone who shares your store account.
+      </ThemedText>
+    </Stack>
   );
 }
 
 /** About as high as the loaded offer, so that the screen does not jump when it arrives. */
 const LoadingArea = styled.View`
-  min-height: 198px;
+  min-height: 210px;
   align-items: center;
   justify-content: center;
   gap: ${spacing.md}px;

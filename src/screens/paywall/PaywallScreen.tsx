@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { useIsLargeText } from '../../components/hooks/useIsLargeText';
@@ -13,6 +13,7 @@ import {
 import { PanelScreen } from '../../components/screen/PanelScreen';
 import { TopBar } from '../../components/screen/TopBar';
 import { Stack } from '../../components/Stack';
+import { ThemedText } from '../../components/ThemedText';
 import {
   FREE_HISTORY_DAYS,
   FREE_RECORD_LIMITS,
@@ -26,7 +27,7 @@ import { BillingNotice } from './BillingNotice';
 import { DocumentLinks } from './DocumentLinks';
 import { OfferSection } from './OfferSection';
 import { StatusCard } from './StatusCard';
-import { useBillingActions, type BillingStatus } from './useBillingActions';
+import { useBillingActions } from './useBillingActions';
 
 const LIMIT_MESSAGES: Record<ProFeature, string> = {
   journalEntries: `You've used your ${FREE_RECORD_LIMITS.journalEntries} free journal entries`,
@@ -37,9 +38,6 @@ const LIMIT_MESSAGES: Record<ProFeature, string> = {
   history: `The last ${FREE_HISTORY_DAYS} days are free. Pro shows everything before.`,
   themes: `${FREE_THEME_IDS.length} themes are free. Pro opens the rest.`,
 };
-
-/** The offer stays up in these statuses even with Pro, so the screen does not change while it closes. */
-const UNLOCKING_STATUSES: BillingStatus[] = ['buying', 'success', 'restored'];
 
 /** Below this window height, a fixed purchase section would leave too little room for the benefits. */
 const MIN_HEIGHT_FOR_FOOTER = 720;
@@ -53,17 +51,22 @@ export function PaywallScreen({
   const isLargeText = useIsLargeText();
   const { height } = useSafeAreaFrame();
   const hasFooter = !isLargeText && height >= MIN_HEIGHT_FOR_FOOTER;
+  const [isClosing, setIsClosing] = useState(false);
+  const [isSubscribed, setIsSubscribed] = useState(isPro);
 
   // A purchase can end after the user has left, when going back would close another screen.
   function closePaywall(): void {
     if (navigation.isFocused()) {
+      setIsClosing(true);
       navigation.goBack();
     }
   }
 
   const actions = useBillingActions(closePaywall);
-  const { status } = actions;
-  const isSubscribed = isPro && !UNLOCKING_STATUSES.includes(status);
+  // The content stays as it is from the start of a purchase until the screen has closed.
+  if (isSubscribed !== isPro && !actions.isBusy && !isClosing) {
+    setIsSubscribed(isPro);
+  }
   const limitFeature = isSubscribed ? undefined : feature;
 
   const purchaseSection = (
@@ -77,19 +80,17 @@ export function PaywallScreen({
             label="Manage subscription"
             onPress={actions.openSubscriptionPage}
           />
+          <BillingNotice status={actions.status} />
         </>
       ) : (
-        <>
-          <BillingNotice status={status} />
-          <OfferSection actions={actions} />
-        </>
+        <OfferSection actions={actions} />
       )}
       <DocumentLinks>
         <Button
           variant="text"
           size="small"
           label="Restore"
-          isLoading={status === 'restoring'}
+          isLoading={actions.status === 'restoring'}
           disabled={actions.isBusy}
           onPress={actions.restorePro}
         />
@@ -115,6 +116,9 @@ export function PaywallScreen({
       footer={hasFooter && purchaseSection}
     >
       <BenefitList feature={limitFeature} />
+      <ThemedText variant="caption" color="secondaryText">
+        Your count, urge help and helplines are always free.
+      </ThemedText>
       {!hasFooter && purchaseSection}
     </PanelScreen>
   );

@@ -34,7 +34,6 @@ export function SubscriptionScreen(): ReactElement {
   );
   const { status, isBusy, restorePro, openSubscriptionPage } =
     useBillingActions();
-  const isNoticeObsolete = entitlement.isPro && status === 'nothingToRestore';
 
   return (
     <Screen
@@ -70,7 +69,7 @@ export function SubscriptionScreen(): ReactElement {
           onPress={restorePro}
         />
       </RowGroup>
-      {!isNoticeObsolete && <BillingNotice status={status} />}
+      <BillingNotice status={status} />
       <RowGroup title="Included in Morrow Pro">
         <BenefitList />
       </RowGroup>

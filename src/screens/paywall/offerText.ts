@@ -19,8 +19,6 @@ export function formatRenewalTerms(
   storeName: Billing['storeName'],
 ): string {
   const deadline =
-    trialPeriod === null
-      ? 'it renews to avoid the next charge'
-      : 'the trial ends to pay nothing';
+    trialPeriod === null ? 'the next charge' : 'the trial ends to pay nothing';
   return `Renews automatically until you cancel in your ${storeName} account. Cancel at least a day before ${deadline}.`;
 }
