@@ -1,18 +1,26 @@
 import NativePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { uses24HourClock } from 'react-native-localize';
 import { useTheme } from 'styled-components/native';
 import { useLatestCallback } from '../components/hooks/useLatestCallback';
 import type { DateTimePickerProps } from '../services/DateTimePicker';
+import { appLifecycle } from './appLifecycle';
 
-function IosPicker({
+type DateBounds = Pick<DateTimePickerProps, 'minimumDate' | 'maximumDate'>;
+
+/** The library throws on an empty range, which a clock set back to before `minimumDate` produces. */
+function getValidBounds({ minimumDate, maximumDate }: DateBounds): DateBounds {
+  const isEmpty = minimumDate && maximumDate && minimumDate > maximumDate;
+  return isEmpty ? {} : { minimumDate, maximumDate };
+}
+
+export function IosPicker({
   label,
   onChange,
   mode,
   value,
-  minimumDate,
-  maximumDate,
+  ...bounds
 }: DateTimePickerProps): ReactElement {
   const theme = useTheme();
   return (
@@ -22,28 +30,25 @@ function IosPicker({
       themeVariant={theme.mode}
       mode={mode}
       value={value}
-      minimumDate={minimumDate}
-      maximumDate={maximumDate}
+      {...getValidBounds(bounds)}
       onValueChange={(_event, date) => onChange(date)}
     />
   );
 }
 
 /** Android has no combined mode, so "datetime" opens the date dialog and then the time dialog. */
-function AndroidPicker({
+export function AndroidPicker({
   mode,
   value,
-  minimumDate,
-  maximumDate,
   onChange,
   onClose,
+  ...bounds
 }: DateTimePickerProps): ReactElement {
   // The library reopens its dialog when these props change, so they are fixed for each step.
   const [step, setStep] = useState({
     mode: mode === 'time' ? mode : ('date' as const),
     value,
-    minimumDate,
-    maximumDate,
+    ...getValidBounds(bounds),
   });
   const handleDismiss = useLatestCallback(onClose);
   const handleValueChange = useLatestCallback((_event: unknown, date: Date) => {
@@ -54,6 +59,16 @@ function AndroidPicker({
       onChange(date);
     }
   });
+  // The dialog is a window of its own, so it would stay above the privacy cover and the lock.
+  useEffect(
+    () =>
+      appLifecycle.subscribe(state => {
+        if (state === 'background') {
+          handleDismiss();
+        }
+      }),
+    [handleDismiss],
+  );
   return (
     <NativePicker
       key={step.mode}
@@ -61,6 +76,7 @@ function AndroidPicker({
       is24Hour={uses24HourClock()}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
+      onError={handleDismiss}
     />
   );
 }
