@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { radii, spacing, type SpacingName } from '../theme/spacing';
 import { Touchable, type PressHandler, type TouchableProps } from './Touchable';
@@ -25,16 +25,25 @@ export function Card({
   const { colors, cardShadow } = useTheme();
   const cardStyle: ViewStyle = {
     gap: spacing[gap],
-    padding: spacing.lg - BORDER_WIDTH,
-    borderRadius: radii.card,
-    borderWidth: BORDER_WIDTH,
     borderColor: isSelected ? colors.primary : colors.surface,
     backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
     ...cardShadow,
   };
   return onPress ? (
-    <Touchable onPress={onPress} style={[cardStyle, style]} {...props} />
+    <Touchable
+      onPress={onPress}
+      style={[styles.card, cardStyle, style]}
+      {...props}
+    />
   ) : (
-    <View style={[cardStyle, style]} {...props} />
+    <View style={[styles.card, cardStyle, style]} {...props} />
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    padding: spacing.lg - BORDER_WIDTH,
+    borderRadius: radii.card,
+    borderWidth: BORDER_WIDTH,
+  },
+});

@@ -11,6 +11,7 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { HILL_PATHS } from './hillPaths';
 import { Sky } from './Sky';
 
 interface SunriseSceneProps {
@@ -103,18 +104,9 @@ export const SunriseScene = memo(function RenderSunriseScene({
           viewBox="0 0 390 100"
           preserveAspectRatio="none"
         >
-          <Path
-            d="M0 20C30 4 62 0 98 7C140 15 165 26 215 25C275 24 320 6 360 2C372 1 382 1 390 3V100H0Z"
-            fill={colors.hillBack}
-          />
-          <Path
-            d="M0 44C50 50 90 36 150 29C210 22 250 33 300 35C335 36 365 34 390 30V100H0Z"
-            fill={colors.hillMiddle}
-          />
-          <Path
-            d="M0 43C45 36 90 46 150 53C215 60 260 54 310 50C345 47 370 50 390 54V100H0Z"
-            fill={colors.hillFront}
-          />
+          <Path d={HILL_PATHS.back} fill={colors.hillBack} />
+          <Path d={HILL_PATHS.middle} fill={colors.hillMiddle} />
+          <Path d={HILL_PATHS.front} fill={colors.hillFront} />
         </Svg>
       </View>
     </View>

@@ -23,7 +23,7 @@ export function DeleteDataDialog({
     <Dialog
       isOpen={isOpen}
       title="Delete all data?"
-      message="Your count and everything you wrote will be removed from this phone. There is no copy to restore. This does not cancel a Morrow Pro subscription."
+      message="Everything you saved in Morrow will be removed from this phone. There is no copy to restore. This does not cancel a Morrow Pro subscription."
       onClose={onClose}
     >
       <DeleteDataForm onClose={onClose} />

@@ -24,7 +24,7 @@ export function HomeScreen(): ReactElement {
     now => getRunStatus(run, now) === 'upcoming',
   );
   const [isContactSheetOpen, setIsContactSheetOpen] = useState(false);
-  useMilestoneAnnouncement();
+  useMilestoneAnnouncement(isContactSheetOpen);
 
   return (
     <>
