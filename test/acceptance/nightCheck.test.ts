@@ -168,9 +168,8 @@ describe('when noon passes', () => {
 
     await jumpToTime('2027-01-11T12:00');
 
-    expect(
-      screen.getByText(/closed at noon.*Monday night, 11 January/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/closed at noon/)).toBeOnTheScreen();
+    expect(screen.getByText('Monday night, 11 January')).toBeOnTheScreen();
   });
 
   it('saves the typed note for the new night', async () => {

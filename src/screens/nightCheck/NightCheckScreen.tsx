@@ -17,6 +17,7 @@ import {
   nightCheckSchema,
 } from '../../domain/nightChecks';
 import type { LocalDate, NightCheck, Pull } from '../../domain/records';
+import { useAppLock } from '../../hooks/useAppLock';
 import { useClockValue } from '../../hooks/useClockValue';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -51,6 +52,7 @@ function getInitialValues(
 export function NightCheckScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { isLocked } = useAppLock();
   const dateFormatter = useDateFormatter();
   const openDate = useClockValue(getNightDate);
   const title = useClockValue(getCheckTitle);
@@ -83,11 +85,11 @@ export function NightCheckScreen(): ReactElement {
     'weekday',
     addDays(openDate, 1),
   );
-  const rolloverMessage =
-    startedOn === openDate
-      ? undefined
-      : `The night you started this for closed at noon. It is now your check for ${nightText}.`;
-  useAnnouncement(rolloverMessage);
+  const hasRolledOver = startedOn !== openDate;
+  const rolloverHint = hasRolledOver
+    ? `Now saving for ${nightText}`
+    : undefined;
+  useAnnouncement(isLocked ? undefined : rolloverHint);
 
   return (
     <Screen
@@ -97,13 +99,18 @@ export function NightCheckScreen(): ReactElement {
       }
       footer={
         <>
-          {/* Beside the button, because the question may have scrolled out of view. */}
-          <FieldMessage error={form.errors.keptDistance} />
+          {/* Beside the button, because the top of the form may have scrolled out of view. */}
+          <FieldMessage error={form.errors.keptDistance} hint={rolloverHint} />
           <Button label="Save" onPress={form.submit} />
         </>
       }
     >
-      {rolloverMessage && <Banner icon={Sunrise} message={rolloverMessage} />}
+      {hasRolledOver && (
+        <Banner
+          icon={Sunrise}
+          message="The earlier night closed at noon, so your answers have moved to this one."
+        />
+      )}
       <DistanceField
         nightText={nightText}
         value={keptDistance}

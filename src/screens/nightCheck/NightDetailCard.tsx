@@ -7,20 +7,8 @@ import { useDateFormatter } from '../../components/SystemSettings';
 import { Tag } from '../../components/Tag';
 import { ThemedText } from '../../components/ThemedText';
 import type { LocalDate, NightCheck } from '../../domain/records';
-import type { Tone } from '../../theme/colors';
 import { getPullLabel } from './nightLabels';
-import {
-  getNightStatus,
-  NIGHT_STATUS_LABELS,
-  type NightStatus,
-} from './NightMark';
-
-const STATUS_TONES: Record<NightStatus, Tone> = {
-  kept: 'success',
-  notKept: 'warning',
-  open: 'primary',
-  unchecked: 'neutral',
-};
+import { getNightStatus, NIGHT_STATUS_LABELS } from './NightMark';
 
 interface NightDetailCardProps {
   nightDate: LocalDate;
@@ -49,7 +37,10 @@ export function NightDetailCard({
             {formatDateAs('date', nightDate)}
           </ThemedText>
         </Stack>
-        <Tag label={NIGHT_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+        <Tag
+          label={NIGHT_STATUS_LABELS[status]}
+          tone={status === 'kept' ? 'success' : 'primary'}
+        />
       </Inline>
       {note !== '' && <ThemedText>{note}</ThemedText>}
       {pulls.length > 0 && (

@@ -35,7 +35,7 @@ interface MarkColors {
 
 const STATUS_COLORS: Record<NightStatus, MarkColors> = {
   kept: { content: 'success', fill: 'successContainer' },
-  notKept: { content: 'warning', fill: 'warningContainer' },
+  notKept: { content: 'primaryText', fill: 'primaryContainer' },
   open: { content: 'primaryText', border: 'primary' },
   unchecked: { content: 'secondaryText' },
 };
