@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { createState } from '../../dev/sampleData/builders';
+import { getMilestone } from '../../src/content/milestones';
 import type { Profile } from '../../src/domain/records';
 import type { NotificationPermission } from '../../src/services/Notifier';
+import {
+  createLockedServices,
+  enterPasscode,
+  isLockScreenShown,
+  renderLockedApp,
+} from '../appLock';
 import { createTestServices, type TestServices } from '../createTestServices';
 import {
   advanceTime,
@@ -86,6 +93,47 @@ describe('pressing a reminder', () => {
     expect(screen.queryByText(QUESTION)).toBeNull();
   });
 
+  it("opens a milestone's note", async () => {
+    const services = await renderApp(createState());
+    await press('Progress', 'tab');
+    await jumpToTime('2027-01-12T20:00');
+
+    await pressNotification(services, 'milestone-7');
+
+    expect(screen.getByText(getMilestone(7).note)).toBeOnTheScreen();
+  });
+
+  it('opens nothing behind the lock', async () => {
+    const services = await renderLockedApp();
+
+    await pressNotification(services, TONIGHT_ID);
+
+    expect(
+      screen.queryByText(QUESTION, { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  it('opens the check once the app is unlocked', async () => {
+    const services = await renderLockedApp();
+    await pressNotification(services, TONIGHT_ID);
+
+    await enterPasscode();
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
+  it('opens the check once a failed read is repeated with success', async () => {
+    const services = await renderApp(createState());
+    services.storage.isReadFailing = true;
+    await relaunchApp(services);
+    await pressNotification(services, TONIGHT_ID);
+    services.storage.isReadFailing = false;
+
+    await press('Try again');
+
+    expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  });
+
   it('opens no second form over an open check', async () => {
     const services = await renderApp(createState());
     await press(/Tonight's check/);
@@ -141,6 +189,21 @@ describe('the permission banner', () => {
     await press(/Turn on/);
 
     expect(await notifier.getScheduledIds()).toContain(TONIGHT_ID);
+  });
+
+  it('does not lock the app while the system prompt is open', async () => {
+    const services = createLockedServices();
+    services.notifier.permissionState = 'undetermined';
+    jest
+      .spyOn(services.notifier, 'requestPermission')
+      .mockReturnValue(new Promise(() => undefined));
+    await launchApp(services);
+    await enterPasscode();
+    await press(/Turn on/);
+
+    await setLifecycleState(services, 'background');
+
+    expect(isLockScreenShown()).toBe(false);
   });
 
   it('is absent when both kinds of reminder are off', async () => {

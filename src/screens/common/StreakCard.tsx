@@ -16,15 +16,18 @@ export function formatStreak(streak: number): string {
   return `${formatCount(streak, 'night')} in a row`;
 }
 
-/** The current and the best streak of nightly checks. */
-export function StreakCard({
-  onPress,
-}: {
+interface StreakCardProps {
+  /** Opens Past checks. */
   onPress?: PressHandler;
-}): ReactElement {
+}
+
+/** The current and the best streak of nightly checks. */
+export function StreakCard({ onPress }: StreakCardProps): ReactElement {
   const openDate = useClockValue(getNightDate);
   const streak = useAppSelector(state => selectCurrentStreak(state, openDate));
   const bestStreak = useAppSelector(selectBestStreak);
+  const bestText = `Your best is ${formatInteger(bestStreak)}`;
+  const linkText = onPress ? ' · Past checks' : '';
   return (
     <Card>
       <Row
@@ -34,7 +37,7 @@ export function StreakCard({
         subtitle={
           bestStreak === 0
             ? 'Your first check starts a streak'
-            : `Your best is ${formatInteger(bestStreak)}`
+            : bestText + linkText
         }
         onPress={onPress}
       />

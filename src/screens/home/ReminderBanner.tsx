@@ -2,27 +2,21 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { showToast } from '../../components/Toast';
-import { useAppLock } from '../../hooks/useAppLock';
 import { useProfile } from '../../hooks/useCount';
+import { useNotificationPermissionRequest } from '../../hooks/useNotificationPermissionRequest';
 import { useServices } from '../../services/Services';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { requestNotificationPermission } from '../../store/thunks/notifications';
+import { useAppSelector } from '../../store/hooks';
 
 /** Shows while a reminder is switched on but the phone does not allow notifications. */
 export function ReminderBanner(): ReactElement | null {
-  const dispatch = useAppDispatch();
   const { notifier } = useServices();
-  const { runWithoutLocking } = useAppLock();
+  const requestPermission = useNotificationPermissionRequest();
   const { nightlyReminderOn, milestoneRemindersOn } = useProfile();
   const permission = useAppSelector(state => state.notifications.permission);
   const canRequest = permission === 'undetermined';
   const isBlocked = canRequest || permission === 'denied';
   if (!isBlocked || !(nightlyReminderOn || milestoneRemindersOn)) {
     return null;
-  }
-
-  function requestPermission(): Promise<void> {
-    return runWithoutLocking(() => dispatch(requestNotificationPermission()));
   }
 
   function openSettings(): Promise<void> {
