@@ -3,6 +3,7 @@ import { useLatestCallback } from '../components/hooks/useLatestCallback';
 import { useScreenFocus } from '../components/hooks/useScreenFocus';
 import { SECOND_MS } from '../domain/time';
 import { useServices } from '../services/Services';
+import { useAppLock } from './useAppLock';
 
 interface PausableTimerOptions {
   /** The timer finishes by itself at this length. */
@@ -33,8 +34,8 @@ interface TimerState {
 const IDLE_STATE: TimerState = { accumulatedMs: null, resumedAt: null };
 
 /**
- * Measures running time on the clock, so late ticks cause no drift. It pauses in the background
- * and when its screen loses focus, and stays paused until the next start.
+ * Measures running time on the clock, so late ticks cause no drift. It pauses in the background,
+ * under the app lock and when its screen loses focus, and stays paused until the next start.
  */
 export function usePausableTimer({
   durationSeconds = Infinity,
@@ -42,6 +43,7 @@ export function usePausableTimer({
 }: PausableTimerOptions = {}): PausableTimer {
   const { clock, lifecycle } = useServices();
   const screenFocus = useScreenFocus();
+  const { isLocked } = useAppLock();
   const [tickCount, requestRender] = useReducer(
     (count: number) => count + 1,
     0,
@@ -99,17 +101,22 @@ export function usePausableTimer({
 
   useEffect(() => {
     function pauseIfHidden(): void {
-      if (lifecycle.getState() === 'background' || !screenFocus.isFocused()) {
+      if (
+        isLocked ||
+        lifecycle.getState() === 'background' ||
+        !screenFocus.isFocused()
+      ) {
         pause();
       }
     }
+    pauseIfHidden();
     const unsubscribeLifecycle = lifecycle.subscribe(pauseIfHidden);
     const unsubscribeFocus = screenFocus.subscribe(pauseIfHidden);
     return () => {
       unsubscribeLifecycle();
       unsubscribeFocus();
     };
-  }, [lifecycle, screenFocus, pause]);
+  }, [lifecycle, screenFocus, isLocked, pause]);
 
   return { status, elapsedSeconds, getElapsedMs, start, pause, reset };
 }

@@ -68,6 +68,6 @@ export function NextStepCard({
 
 // The "Change" button brings its own padding, which these values offset.
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.sm },
-  changeButton: { marginHorizontal: -spacing.md, marginBottom: -spacing.xs },
+  card: { paddingTop: spacing.xs },
+  changeButton: { marginHorizontal: -spacing.md },
 });

@@ -5,7 +5,6 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/Icon';
 import { Inline, Stack } from '../../components/Stack';
-import { Tag } from '../../components/Tag';
 import { ThemedText } from '../../components/ThemedText';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
@@ -23,9 +22,9 @@ const MIN_WIDTH_FOR_ICON = 360;
 
 export function HelpedBeforeTag(): ReactElement {
   return (
-    <Inline>
-      <Tag label="Helped before" tone="success" />
-    </Inline>
+    <ThemedText variant="tag" color="success">
+      Helped before
+    </ThemedText>
   );
 }
 
@@ -39,14 +38,14 @@ export function OptionTile({
 }: OptionTileProps): ReactElement {
   const hasIcon = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ICON;
   return (
-    <Card gap="xs" style={styles.tile} onPress={onPress}>
+    <Card style={styles.tile} onPress={onPress}>
       <Inline gap="sm">
         {hasIcon && <IconCircle icon={icon} tone={tone} size="small" />}
         <Stack isFlexible>
           <ThemedText variant="smallLabel">{label}</ThemedText>
+          {hasHelpedBefore && <HelpedBeforeTag />}
         </Stack>
       </Inline>
-      {hasHelpedBefore && <HelpedBeforeTag />}
     </Card>
   );
 }

@@ -25,7 +25,7 @@ export function UrgeClosing({
         <>
           <View ref={titleRef} accessible role="heading">
             <ThemedText variant="title" color="onScene" align="center">
-              {hasResisted ? 'You came through this one' : 'It happens'}
+              {hasResisted ? 'You came through' : 'It happens'}
             </ThemedText>
           </View>
           <ThemedText variant="reading" color="onScene" align="center">
@@ -34,7 +34,7 @@ export function UrgeClosing({
                   resistedCount,
                   'urge',
                 )} you did not act on.`
-              : 'Your count has not started, so nothing resets.'}
+              : 'Your count has not started yet.\nNothing resets.'}
           </ThemedText>
         </>
       }

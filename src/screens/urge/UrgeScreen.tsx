@@ -10,6 +10,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { useAccessibilityFocus } from '../../components/hooks/useAccessibilityFocus';
 import { Dialog } from '../../components/overlay/Dialog';
 import { PanelScreen } from '../../components/screen/PanelScreen';
+import { Stack } from '../../components/Stack';
 import { showToast } from '../../components/Toast';
 import { getRunStatus } from '../../domain/runs';
 import { useCurrentRun } from '../../hooks/useCount';
@@ -32,7 +33,8 @@ export function UrgeScreen(): ReactElement {
   const navigation = useNavigation();
   const store = useAppStore();
   const { clock } = useServices();
-  const run = useCurrentRun();
+  // The run at opening, which a confirmed contact replaces.
+  const [run] = useState(useCurrentRun());
   const urge = useUrge();
   // Held here because the header remounts with the scroll view, and must take focus only once.
   const reasonRef = useAccessibilityFocus();
@@ -70,6 +72,10 @@ export function UrgeScreen(): ReactElement {
   }
 
   function closeContactSheet(): void {
+    // A slow save calls this again after Cancel has already left the screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (selectCurrentRun(store.getState())?.id === run.id) {
       showToast('Urge saved. Your count is unchanged.');
     }
@@ -128,11 +134,13 @@ export function UrgeScreen(): ReactElement {
       <Dialog
         isOpen={blockedExit !== undefined}
         title="How did it go?"
-        message="Either answer is saved to your urge history. Neither resets your count by itself."
+        message="Your answer goes in your urge history. It never resets your count by itself."
         onClose={() => setBlockedExit(undefined)}
       >
-        {resistedButton}
-        {reachedOutButton}
+        <Stack gap="sm">
+          {resistedButton}
+          {reachedOutButton}
+        </Stack>
         <Button
           variant="text"
           label="Skip"

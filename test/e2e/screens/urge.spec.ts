@@ -6,7 +6,7 @@ import { press, PREVIEW_NOW as now } from '../previewTest';
 const longestReasonState = createState({
   now,
   profile: {
-    reason: 'I want to feel like myself again, every single day'.repeat(10),
+    reason: 'I want to feel like myself again, every day of it. '.repeat(10),
   },
 });
 

@@ -32,7 +32,7 @@ export function DirectoryCard({
         </ThemedText>
         <ThemedText variant="caption">{audience}</ThemedText>
         <ThemedText variant="caption" color="secondaryText">
-          Opens in your browser, and can show in its history
+          Can show in your browser's history
         </ThemedText>
       </Stack>
       <Button

@@ -22,13 +22,13 @@ export function HelplinesScreen(): ReactElement {
             icon={Shield}
             tone="success"
             title="Your safety plan"
-            subtitle="An advocate at a helpline can help with it"
+            subtitle="A helpline can help you fill it in"
             onPress={() => navigation.navigate('SafetyPlan')}
           />
         </Card>
       )}
       <ThemedText variant="caption" color="secondaryText" align="center">
-        Morrow is not a crisis line, and none of these services is run by us.
+        Morrow is not a crisis line. These services are independent of it.
       </ThemedText>
     </Screen>
   );

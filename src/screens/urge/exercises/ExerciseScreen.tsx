@@ -4,7 +4,6 @@ import {
 } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useIsLargeText } from '../../../components/hooks/useIsLargeText';
@@ -143,6 +142,6 @@ const Content = styled(ContentColumn)`
   flex-grow: 1;
 `;
 
-const ProgressTrack = styled(View)`
+const ProgressTrack = styled.View`
   width: 220px;
 `;

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
+import { useAppLock } from '../../../hooks/useAppLock';
 import type { PausableTimer } from '../../../hooks/usePausableTimer';
 import { useServices } from '../../../services/Services';
 import { useAppStore } from '../../../store/hooks';
@@ -14,7 +15,8 @@ export function useExerciseCues(
 ): void {
   const { deviceControls } = useServices();
   const store = useAppStore();
-  useAnnouncement(status === 'idle' ? undefined : label);
+  const { isLocked } = useAppLock();
+  useAnnouncement(status === 'idle' || isLocked ? undefined : label);
 
   useEffect(() => {
     if (status !== 'running') {

@@ -20,10 +20,11 @@ import {
 /** The control points of the right half of the outline, from the crown to between the legs. */
 // prettier-ignore
 const HALF_OUTLINE: Point[] = [
-  [11, -152], [20, -140], [19, -121], [12, -110], [8, -106], [8, -98], [22, -94], [39, -90], [45, -72],
-  [50, -44], [58, -28], [65, 2], [74, 10], [77, 28], [68, 33], [60, 22], [58, 8], [44, -18], [37, -40],
-  [30, -66], [28, -46], [23, -26], [31, 0], [34, 24], [29, 68], [30, 92], [23, 132], [24, 140], [36, 150],
-  [24, 153], [9, 152], [11, 132], [8, 98], [9, 72], [4, 36], [2, 18],
+  [12, -152], [22, -139], [20, -118], [13, -108], [9, -104], [9, -97], [24, -93], [43, -88],
+  [49, -68], [54, -40], [61, -22], [68, 8], [77, 16], [80, 35], [69, 40], [61, 28], [59, 14],
+  [46, -12], [39, -36], [32, -62], [31, -42], [29, -18], [32, 6], [34, 30], [31, 72], [31, 96],
+  [26, 132], [26, 140], [38, 150], [26, 153], [9, 152], [11, 132], [8, 100], [8, 78], [4, 48],
+  [2, 30],
 ];
 
 const OUTLINE_PATH = createClosedCurve([
@@ -33,12 +34,12 @@ const OUTLINE_PATH = createClosedCurve([
 
 /** For each round, an ellipse over its muscle group. One that is off center is mirrored. */
 const MUSCLE_GROUPS = [
-  { cx: 68, cy: 18, rx: 30, ry: 34, degrees: 0 }, // hands
-  { cx: 50, cy: -36, rx: 21, ry: 62, degrees: -17 }, // arms
+  { cx: 70, cy: 25, rx: 30, ry: 34, degrees: 0 }, // hands
+  { cx: 53, cy: -32, rx: 22, ry: 62, degrees: -17 }, // arms
   { cx: 28, cy: -86, rx: 36, ry: 26, degrees: 15 }, // shoulders
   { cx: 0, cy: -130, rx: 40, ry: 38, degrees: 0 }, // face
-  { cx: 0, cy: -18, rx: 38, ry: 40, degrees: 0 }, // stomach
-  { cx: 19, cy: 86, rx: 28, ry: 92, degrees: 0 }, // legs
+  { cx: 0, cy: -14, rx: 40, ry: 40, degrees: 0 }, // stomach
+  { cx: 19, cy: 88, rx: 28, ry: 72, degrees: 0 }, // legs
 ];
 
 /** A body outline whose current muscle group glows while it is tense, and fades as it lets go. */
