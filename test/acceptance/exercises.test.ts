@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createState } from '../../dev/sampleData/builders';
+import { enterPasscode, leaveAndReturn, renderLockedApp } from '../appLock';
 import type { TestServices } from '../createTestServices';
 import { advanceTime, press, renderApp, setLifecycleState } from '../renderApp';
 
@@ -115,6 +116,19 @@ describe('exercises', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       'Breathe out',
     );
+  });
+
+  it('announces nothing under the app lock', async () => {
+    const services = await renderLockedApp();
+    await enterPasscode();
+    await press('I want to reach out');
+    await press('Breathe with me first');
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await leaveAndReturn(services);
+    await advanceSeconds(4);
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
   it('keeps the screen awake while it runs', async () => {

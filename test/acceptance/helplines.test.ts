@@ -209,7 +209,7 @@ describe('helplines', () => {
   it('opens before onboarding, without the safety plan link', async () => {
     await renderApp();
 
-    await press('Help');
+    await press('See helplines');
 
     expect(screen.getByRole('button', { name: /^Call 911/ })).toBeOnTheScreen();
     expect(screen.queryByText('Your safety plan')).toBeNull();
