@@ -1,3 +1,4 @@
+import type { ExerciseId } from './exercises';
 import sessions from './sessions.json';
 
 /** A string is a paragraph. `profileField` shows the user's own text. */
@@ -24,7 +25,7 @@ export interface ScreenLink {
 
 export interface ExerciseLink {
   label: string;
-  exerciseId: 'counting' | 'box' | 'humming' | 'tension';
+  exerciseId: ExerciseId;
 }
 
 /** Opens the editor for a new record, subject to the collection's free limit. */
