@@ -18,6 +18,10 @@ async function endSubscription(services: TestServices): Promise<void> {
   await setLifecycleState(services, 'active');
 }
 
+function expectProTag(name: string | RegExp): void {
+  expect(screen.getByRole('button', { name })).toHaveTextContent(/Pro$/);
+}
+
 function expectPaywall(): void {
   expect(screen.getByRole('heading', { name: 'Morrow Pro' })).toBeOnTheScreen();
 }
@@ -60,7 +64,8 @@ describe('the free limit on sessions', () => {
     await renderApp(
       createState({ sessionProgress: createCompletedSessions([1, 2, 3]) }),
     );
-    await press(/Session 4 of 12.*Pro/);
+    expectProTag(/Session 4 of 12/);
+    await press(/Session 4 of 12/);
 
     await press('Start free trial');
 
@@ -151,8 +156,9 @@ describe('a session link to a capped list', () => {
 
   it('is tagged "Pro" and opens the paywall at the cap', async () => {
     await showLink(createState({ triggers: createTriggers(5) }));
+    expectProTag(LINK_LABEL);
 
-    await press(new RegExp(`${LINK_LABEL}.*Pro`));
+    await press(LINK_LABEL);
 
     expectPaywall();
   });

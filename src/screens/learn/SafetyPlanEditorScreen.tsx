@@ -100,8 +100,8 @@ export function SafetyPlanEditorScreen(): ReactElement {
       )}
       <ThemedText color="secondaryText">
         Half a plan is worth saving, and an advocate at a helpline can help with
-        the rest. If they can get into this phone, leave out anything they must
-        not see.
+        the rest. If your ex can get into this phone, leave out anything they
+        must not see.
       </ThemedText>
       {LIST_FIELDS.map(({ fieldName, ...fieldProps }) => (
         <SafetyPlanSection key={fieldName} fieldName={fieldName} isHintShown>

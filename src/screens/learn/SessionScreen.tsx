@@ -44,7 +44,12 @@ function SkyTitle({
       <ThemedText variant="label" color="onScene" align="center">
         {overline}
       </ThemedText>
-      <ThemedText role="heading" variant="title" color="onScene" align="center">
+      <ThemedText
+        role="heading"
+        variant="subtitle"
+        color="onScene"
+        align="center"
+      >
         {title}
       </ThemedText>
     </>
@@ -86,7 +91,7 @@ function FinishedSession({ session }: { session: Session }): ReactElement {
     <SceneScreen
       sunRise={progress}
       skyContent={
-        <SkyTitle overline="Session complete" title={session.title} />
+        <SkyTitle overline="Session complete" title={session.takeaway} />
       }
       footer={
         <Button
@@ -96,13 +101,8 @@ function FinishedSession({ session }: { session: Session }): ReactElement {
         />
       }
     >
-      <ThemedText
-        variant="reading"
-        weight="medium"
-        color="onScene"
-        align="center"
-      >
-        {session.takeaway}
+      <ThemedText variant="label" color="onScene" align="center">
+        {session.title}
       </ThemedText>
       <CourseProgressBar isOnScene />
       <CourseProgressText color="onScene" align="center" />
