@@ -63,7 +63,7 @@ export const PALETTE_SEEDS: [light: ThemeSeed, dark: ThemeSeed][] = [
     ['espresso', 'Espresso', '#E3BE9A', '#161210', '#0A0706', '#3D2B22', '#B5825A', '#5A4133', '#221814'],
   ],
   [
-    ['meadow', 'Meadow', '#1D7450', '#F4FAF7', '#174A96', '#2A6CAE', '#FFF6C9', '#6DB562', '#1A5438'],
+    ['meadow', 'Meadow', '#1D7450', '#F4FAF7', '#174A96', '#2869AB', '#FFF6C9', '#6DB562', '#1A5438'],
     ['starlight', 'Starlight', '#F5D272', '#0D1120', '#04071A', '#16275C', '#D9AE52', '#2C3A6B', '#101733'],
   ],
   [
@@ -75,7 +75,7 @@ export const PALETTE_SEEDS: [light: ThemeSeed, dark: ThemeSeed][] = [
     ['mesa', 'Mesa', '#F2B880', '#0F1517', '#040F15', '#124250', '#E08F55', '#7A3B28', '#2E1712'],
   ],
   [
-    ['mist', 'Mist', '#4A6283', '#F3F6F9', '#2C3A4F', '#55688A', '#FBE3D8', '#91A3BC', '#364660'],
+    ['mist', 'Mist', '#4A6283', '#F3F6F9', '#2C3A4F', '#536688', '#FBE3D8', '#91A3BC', '#364660'],
     ['slate', 'Slate', '#AFC4E0', '#14181F', '#0C1016', '#323F52', '#8597B3', '#4A5A72', '#1E2633'],
   ],
   [
