@@ -67,7 +67,7 @@ export const PALETTE_SEEDS: [light: ThemeSeed, dark: ThemeSeed][] = [
     ['starlight', 'Starlight', '#F5D272', '#0D1120', '#04071A', '#16275C', '#D9AE52', '#2C3A6B', '#101733'],
   ],
   [
-    ['rosewater', 'Rosewater', '#9E4A60', '#FCF5F4', '#573245', '#96526A', '#FFDAD0', '#C98F9C', '#5F3547'],
+    ['blush', 'Blush', '#9E4A60', '#FCF5F4', '#573245', '#96526A', '#FFDAD0', '#C98F9C', '#5F3547'],
     ['velvet', 'Velvet', '#E6B3C3', '#171216', '#0D090D', '#452B3D', '#B8798B', '#654055', '#271823'],
   ],
   [

@@ -32,26 +32,9 @@ export function AppLockOverview({
 }: AppLockOverviewProps): ReactElement {
   const navigation = useNavigation();
   const isLockOn = useAppSelector(state => state.preferences.appLockOn);
-  const hasReadFailed = useAppSelector(
-    state => state.startup.loadStatus === 'failed',
-  );
-  const header = <TopBar title="App lock" onExit={navigation.goBack} />;
-
-  // The setting is unknown, and a set-up would replace any passcode without asking for it.
-  if (hasReadFailed) {
-    return (
-      <Screen header={header}>
-        <Banner
-          icon={CircleAlert}
-          tone="warning"
-          message="The app lock can't be changed until your saved data opens. Go back and try again."
-        />
-      </Screen>
-    );
-  }
   return (
     <Screen
-      header={header}
+      header={<TopBar title="App lock" onExit={navigation.goBack} />}
       gap="lg"
       footer={!isLockOn && <Button label="Set a passcode" onPress={onSetUp} />}
     >

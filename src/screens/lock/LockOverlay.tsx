@@ -23,7 +23,9 @@ export function LockOverlay({
 }: LockOverlayProps): ReactElement {
   const [isShowingHelplines, setIsShowingHelplines] = useState(false);
   const closeHelplines = (): void => setIsShowingHelplines(false);
-  useBackButton(isShowingHelplines ? closeHelplines : BackHandler.exitApp);
+  useBackButton(() =>
+    isShowingHelplines ? closeHelplines() : BackHandler.exitApp(),
+  );
 
   // The keyboard and toasts are drawn above the lock.
   useEffect(() => {

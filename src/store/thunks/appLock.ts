@@ -95,6 +95,11 @@ export function clearUnusedPasscode(): AppThunk<Promise<void>> {
 /** Stores `passcode` and turns the lock on. If the lock is on, verify the current passcode first. */
 export function savePasscode(passcode: string): SaveThunk {
   return async (dispatch, getState, { services, onWriteError }) => {
+    // After a failed read the lock looks off, so a set-up would replace a passcode without verifying it.
+    if (getState().startup.loadStatus !== 'loaded') {
+      onWriteError();
+      return false;
+    }
     try {
       await services.passcodeStore.writeRecord({
         passcode,
