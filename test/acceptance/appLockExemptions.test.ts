@@ -21,7 +21,8 @@ async function startPurchase(
     );
   await enterPasscode();
   await press('Settings', 'tab');
-  await press(/^Morrow Pro/);
+  await press(/^Theme/);
+  await press('Peony, light, Pro', 'radio');
   await press('Start free trial');
   await setLifecycleState(services, 'background');
 }
