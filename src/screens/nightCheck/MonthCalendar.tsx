@@ -47,7 +47,7 @@ export function MonthCalendar({
         <ThemedText
           role="heading"
           aria-live="polite"
-          variant="label"
+          variant="barTitle"
           align="center"
         >
           {formatDateAs('month', month)}
