@@ -30,7 +30,6 @@ export function MilestonesCard(): ReactElement {
       onPress={() => navigation.navigate('Milestones')}
     >
       <MedalRow>
-        
         {shownEntries.map(entry => (
           <MilestoneMedal
             key={entry.days}

@@ -1,0 +1,236 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createCollection,
+  createRuns,
+  createState,
+  getDaysAgo,
+  type StateOptions,
+} from '../../dev/sampleData/builders';
+import { SCENARIOS } from '../../dev/sampleData/scenarios';
+import type { UrgeLog } from '../../src/domain/records';
+import { createUrgeLogs, repeatItem } from '../createUrgeLogs';
+import { jumpToTime, press, renderApp, typeText } from '../renderApp';
+
+async function openProgress(options?: StateOptions) {
+  const services = await renderApp(createState(options));
+  await press('Progress', 'tab');
+  return services;
+}
+
+function openWithUrges(overrides: Partial<UrgeLog>[]) {
+  return openProgress({
+    urgeLogs: createCollection(createUrgeLogs(overrides)),
+  });
+}
+
+describe('the figures', () => {
+  it('show days apart, urges not acted on and checks done', async () => {
+    await renderApp(SCENARIOS['day-12'](new Date()));
+
+    await press('Progress', 'tab');
+
+    for (const label of [
+      '12 days apart',
+      '42 urges not acted on',
+      '10 checks done',
+    ]) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
+  it('show zero days before the count starts', async () => {
+    await openProgress({ startAt: getDaysAgo(-3) });
+
+    expect(screen.getByLabelText('0 days apart')).toBeOnTheScreen();
+    expect(screen.getByText('Starts 13 Jan')).toBeOnTheScreen();
+  });
+
+  it('advance while the tab is open', async () => {
+    await openProgress();
+
+    await jumpToTime(getDaysAgo(-1));
+
+    expect(screen.getByLabelText('6 days apart')).toBeOnTheScreen();
+  });
+});
+
+describe('the urge chart', () => {
+  const openChart = () =>
+    openWithUrges([
+      { at: getDaysAgo(20) },
+      { at: getDaysAgo(10) },
+      { at: getDaysAgo(1) },
+      { at: getDaysAgo(1), actedOn: true },
+    ]);
+
+  it('says how to fill it on the first day', async () => {
+    await openProgress({ startAt: getDaysAgo(0) });
+
+    expect(screen.getByText(/^When an urge comes, tap/)).toBeOnTheScreen();
+  });
+
+  it('has a text equivalent', async () => {
+    await openChart();
+
+    expect(screen.getByRole('img')).toHaveAccessibleName(
+      '3 urges in the last 14 days. 31 Dec 2026: 1 not acted on. Yesterday: 1 not acted on, 1 reached out.',
+    );
+  });
+
+  it.each([
+    ['7', /^2 urges in the last 7 days/],
+    ['30', /^4 urges in the last 30 days/],
+  ])('covers %s days when chosen', async (range, expected) => {
+    await openChart();
+
+    await press(range, 'radio');
+
+    expect(screen.getByRole('img')).toHaveAccessibleName(expected);
+  });
+
+  it('shows the figures of a tapped bar', async () => {
+    await openChart();
+    const plot = screen.getByRole('img');
+    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 280 } } });
+
+    fireEvent(plot, 'responderRelease', { nativeEvent: { locationX: 70 } });
+
+    expect(screen.getByText('31 Dec 2026')).toBeOnTheScreen();
+    expect(screen.getByText('1 not acted on')).toBeOnTheScreen();
+  });
+
+  it('steps to the previous day with a button', async () => {
+    await openChart();
+
+    await press('Previous day');
+
+    expect(screen.getByText('1 not acted on, 1 reached out')).toBeOnTheScreen();
+  });
+
+  it('moves on at midnight', async () => {
+    await openWithUrges([{}]);
+
+    await jumpToTime('2027-01-11T00:00Z');
+
+    expect(screen.getByRole('img')).toHaveAccessibleName(
+      /Yesterday: 1 not acted on/,
+    );
+  });
+});
+
+describe('What works for you', () => {
+  it('waits for the fifth urge', async () => {
+    await openWithUrges(repeatItem(4, {}));
+
+    expect(screen.getByText(/You have logged 4 so far/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    'Your most common urge is “Look at old photos”: 3 of 5 urges.',
+    'Urges came most often in the evening: 4 of 5 urges.',
+    'After a calming exercise, you did not reach out 2 of 3 times.',
+  ])('says: %s', async sentence => {
+    await openWithUrges([
+      { urgeType: 'photos', actionTaken: 'exercise' },
+      { urgeType: 'photos', actionTaken: 'exercise' },
+      { urgeType: 'photos', actionTaken: 'exercise', actedOn: true },
+      { urgeType: null },
+      { at: getDaysAgo(0.5) },
+    ]);
+
+    expect(screen.getByText(sentence)).toBeOnTheScreen();
+  });
+});
+
+describe('runs', () => {
+  async function openRuns() {
+    const runs = createRuns([getDaysAgo(12), getDaysAgo(2)]);
+    runs['run-0'].endNote = 'They called.';
+    const urgeLogs = createCollection(createUrgeLogs([{ runId: 'run-1' }]));
+    const services = await openProgress({ runs, urgeLogs });
+    await press(/^Your counts/);
+    return services;
+  }
+
+  it('shows the old run as ended and the count at zero after a contact', async () => {
+    await renderApp(createState());
+    await press('We were in touch');
+    await typeText('What happened?', 'They called.');
+    await press('Start a new count');
+
+    await press('Progress', 'tab');
+
+    expect(screen.getByLabelText('0 days apart')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Your counts/ }),
+    ).toHaveTextContent(/5 days5 Jan to 10 JanEnded/);
+  });
+
+  it('shows the note of an ended run', async () => {
+    await openRuns();
+
+    expect(screen.getByText('They called.')).toBeOnTheScreen();
+  });
+
+  it('shows the longest run and the total', async () => {
+    await openRuns();
+
+    expect(screen.getByLabelText('10 days in your longest')).toBeOnTheScreen();
+    expect(screen.getByLabelText('12 days in all')).toBeOnTheScreen();
+  });
+
+  it('offers no undo during the first run', async () => {
+    await openProgress();
+
+    await press(/^Your counts/);
+
+    expect(screen.queryByText('Undo the last contact')).toBeNull();
+  });
+
+  it('reopens the earlier run with the newer urges and no note on undo', async () => {
+    const services = await openRuns();
+    await press('Undo the last contact');
+
+    await press('Undo contact');
+
+    const { runs, urgeLogs } = await services.readStoredState();
+    expect(Object.values(runs)).toMatchObject([
+      { id: 'run-0', endAt: null, endNote: null },
+    ]);
+    expect(urgeLogs['urge-0'].runId).toBe('run-0');
+  });
+
+  it('keeps both runs when the undo is cancelled', async () => {
+    await openRuns();
+    await press('Undo the last contact');
+
+    await press('Cancel');
+
+    expect(screen.getByText('Ended')).toBeOnTheScreen();
+  });
+
+  it('keeps both runs and says so when the undo cannot be saved', async () => {
+    const services = await openRuns();
+    await press('Undo the last contact');
+    services.storage.isWriteFailing = true;
+
+    await press('Undo contact');
+
+    expect(screen.getByText(/We couldn't save that/)).toBeOnTheScreen();
+    expect(screen.getByText('Ended')).toBeOnTheScreen();
+  });
+});
+
+describe('badges', () => {
+  it.each([
+    'First wave. Let an urge pass without reaching out. Earned 10 Jan',
+    'Anchored. Let 10 urges pass. 3 of 10',
+    'First night. Do a nightly check. Not yet',
+  ])('show: %s', async label => {
+    await openWithUrges(repeatItem(3, {}));
+
+    await press(/^Badges/);
+
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+});
