@@ -27,7 +27,7 @@ export function HiddenHistoryRow({
       <Row
         icon={Archive}
         title={formatCount(count, `older ${noun}`)}
-        subtitle={`Hidden after ${FREE_HISTORY_DAYS} days, never deleted`}
+        subtitle={`Saved, over ${FREE_HISTORY_DAYS} days old`}
         trailing={<Tag label="Pro" />}
       />
     </Card>

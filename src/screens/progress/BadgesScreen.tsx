@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { Card } from '../../components/Card';
 import { Grid } from '../../components/Grid';
 import { Screen } from '../../components/screen/Screen';
 import { TopBar } from '../../components/screen/TopBar';
 import { Stack } from '../../components/Stack';
-import { useDateFormatter } from '../../components/SystemSettings';
-import { Tag } from '../../components/Tag';
 import { ThemedText } from '../../components/ThemedText';
 import type { BadgeEntry } from '../../domain/badges';
 import { useAppSelector } from '../../store/hooks';
@@ -16,6 +15,7 @@ import { spacing } from '../../theme/spacing';
 import { HiddenHistoryRow } from '../common/HiddenHistoryRow';
 import { BadgeMedal } from './BadgeMedal';
 import { useBadgeList } from './useBadgeList';
+import { useDateText } from './useDateText';
 
 export function BadgesScreen(): ReactElement {
   const navigation = useNavigation();
@@ -47,25 +47,17 @@ function BadgeTile({
   entry: BadgeEntry;
   now: Date;
 }): ReactElement {
-  const { formatDateAs } = useDateFormatter();
+  const formatEarnedDate = useDateText('shortDate', now);
   const count = useAppSelector(state =>
     earnedAt === null ? Math.min(selectBadgeMetric(state, metric), target) : 0,
   );
 
-  function getStatusText(): string {
-    if (earnedAt === null) {
-      return count === 0 ? 'Not yet' : `${count} of ${target}`;
-    }
-    const isThisYear = new Date(earnedAt).getFullYear() === now.getFullYear();
-    return `Earned ${formatDateAs(
-      isThisYear ? 'shortDate' : 'shortDateWithYear',
-      earnedAt,
-    )}`;
-  }
-
-  const statusText = getStatusText();
+  const progressText = count === 0 ? 'Not yet' : `${count} of ${target}`;
+  const statusText =
+    earnedAt === null ? progressText : `Earned ${formatEarnedDate(earnedAt)}`;
   return (
-    <Tile
+    <Card
+      style={tileStyle}
       accessible
       role="group"
       aria-label={`${title}. ${description}. ${statusText}`}
@@ -79,19 +71,22 @@ function BadgeTile({
           {description}
         </ThemedText>
       </Description>
-      <Tag
-        label={statusText}
-        tone={earnedAt === null ? 'neutral' : 'success'}
-      />
-    </Tile>
+      <ThemedText
+        variant="tag"
+        color={earnedAt === null ? 'secondaryText' : 'success'}
+        align="center"
+      >
+        {statusText}
+      </ThemedText>
+    </Card>
   );
 }
 
-const Tile = styled(Card)`
-  flex-grow: 1;
-  align-items: center;
-  padding: ${spacing.lg}px ${spacing.sm}px;
-`;
+const tileStyle: ViewStyle = {
+  flexGrow: 1,
+  alignItems: 'center',
+  paddingHorizontal: spacing.sm,
+};
 
 const Description = styled(Stack)`
   flex-grow: 1;

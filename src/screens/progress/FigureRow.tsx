@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import type { ViewStyle } from 'react-native';
 import { Card } from '../../components/Card';
 import { Grid } from '../../components/Grid';
 import { ThemedText } from '../../components/ThemedText';
@@ -22,7 +22,8 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
         const valueText = formatInteger(value);
         const label = `${getNounForm(value, noun)} ${suffix}`;
         return (
-          <FigureCard
+          <Card
+            style={cardStyle}
             key={suffix}
             accessible
             role="group"
@@ -40,15 +41,16 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
             <ThemedText variant="caption" color="secondaryText" align="center">
               {label}
             </ThemedText>
-          </FigureCard>
+          </Card>
         );
       })}
     </Grid>
   );
 }
 
-const FigureCard = styled(Card)`
-  flex-grow: 1;
-  gap: 0;
-  padding: ${spacing.md}px ${spacing.xs}px;
-`;
+const cardStyle: ViewStyle = {
+  flexGrow: 1,
+  gap: 0,
+  paddingVertical: spacing.md,
+  paddingHorizontal: spacing.xs,
+};

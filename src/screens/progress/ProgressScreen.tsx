@@ -17,7 +17,7 @@ import { FigureRow } from './FigureRow';
 import { InsightsCard } from './InsightsCard';
 import { MilestonesCard } from './MilestonesCard';
 import { RunsCard } from './RunsCard';
-import { UrgeChartCard } from './UrgeChartCard';
+import { EmptyUrgeChartCard, UrgeChartCard } from './UrgeChartCard';
 import { useFocusedUrgeLogs } from './useFocusedUrgeLogs';
 
 export function ProgressScreen(): ReactElement {
@@ -53,7 +53,11 @@ export function ProgressScreen(): ReactElement {
           { value: checkCount, noun: 'check', suffix: 'done' },
         ]}
       />
-      <UrgeChartCard urgeLogs={urgeLogs} />
+      {urgeLogs.length > 0 ? (
+        <UrgeChartCard urgeLogs={urgeLogs} />
+      ) : (
+        <EmptyUrgeChartCard />
+      )}
       <MilestonesCard />
       <StreakCard onPress={() => navigation.navigate('PastChecks')} />
       <InsightsCard urgeLogs={urgeLogs} />

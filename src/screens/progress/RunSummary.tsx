@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { AdaptiveInline, Stack } from '../../components/Stack';
-import { useDateFormatter } from '../../components/SystemSettings';
 import { Tag } from '../../components/Tag';
 import { ThemedText } from '../../components/ThemedText';
-import type { IsoTimestamp, Run } from '../../domain/records';
+import type { Run } from '../../domain/records';
 import { getRunDuration, getRunStatus } from '../../domain/runs';
 import { formatDuration } from '../../utils/formatDuration';
+import { useDateText } from './useDateText';
 
 const STATUS_TAGS = {
   upcoming: { label: 'Upcoming', tone: 'primary' },
@@ -21,16 +21,9 @@ export function RunSummary({
   run: Run;
   now: Date;
 }): ReactElement {
-  const { formatDateAs } = useDateFormatter();
+  const formatRunDate = useDateText('shortDate', now);
   const status = getRunStatus(run, now);
   const lengthText = formatDuration(getRunDuration(run, now));
-  const formatRunDate = (date: IsoTimestamp): string =>
-    formatDateAs(
-      new Date(date).getFullYear() === now.getFullYear()
-        ? 'shortDate'
-        : 'shortDateWithYear',
-      date,
-    );
   const startText = formatRunDate(run.startAt);
   return (
     <AdaptiveInline gap="sm" justify="space-between">

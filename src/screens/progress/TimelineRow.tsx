@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
 import { Card } from '../../components/Card';
 import { useIsLargeText } from '../../components/hooks/useIsLargeText';
 import { Row } from '../../components/Row';
 import { Inline, Stack } from '../../components/Stack';
-import { useDateFormatter } from '../../components/SystemSettings';
 import { Tag } from '../../components/Tag';
 import { ThemedText } from '../../components/ThemedText';
 import { getMilestone } from '../../content/milestones';
@@ -15,6 +14,7 @@ import { getRemainingTime } from '../../domain/runs';
 import { spacing } from '../../theme/spacing';
 import { formatDuration } from '../../utils/formatDuration';
 import { MilestoneMedal } from './MilestoneMedal';
+import { useDateText } from './useDateText';
 
 interface TimelineRowProps {
   entry: TimelineEntry;
@@ -34,14 +34,11 @@ export function TimelineRow({
 }: TimelineRowProps): ReactElement {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
-  const { formatDateAs } = useDateFormatter();
+  const formatMilestoneDate = useDateText('date', now);
   const { days, status, time, wasReachedBefore } = entry;
   const { title, note } = getMilestone(days);
   const isReached = status === 'reached';
-  const dateText = formatDateAs(
-    time.getFullYear() === now.getFullYear() ? 'date' : 'dateWithYear',
-    time,
-  );
+  const dateText = formatMilestoneDate(time);
   const subtitle = {
     reached: `Reached ${dateText}`,
     next: `In ${formatDuration(getRemainingTime(time.toISOString(), now))}`,
@@ -60,7 +57,7 @@ export function TimelineRow({
       </Stack>
       <Details isFlexible>
         <Card
-          style={status === 'future' ? styles.futureCard : styles.card}
+          style={status === 'future' ? futureCardStyle : cardStyle}
           onPress={
             isReached || wasReachedBefore
               ? () => navigation.navigate('Milestone', { days })
@@ -95,12 +92,11 @@ const Details = styled(Stack)`
   padding-bottom: ${spacing.md}px;
 `;
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: 10 },
-  futureCard: {
-    paddingVertical: spacing.xs,
-    borderColor: 'transparent',
-    backgroundColor: 'transparent',
-    boxShadow: 'none',
-  },
-});
+const cardStyle: ViewStyle = { paddingVertical: 10 };
+
+const futureCardStyle: ViewStyle = {
+  paddingVertical: spacing.xs,
+  borderColor: 'transparent',
+  backgroundColor: 'transparent',
+  boxShadow: [],
+};

@@ -1,12 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { G, Line, Rect, type RectProps } from 'react-native-svg';
+import Svg, { G, Line, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { Inline, Stack } from '../../components/Stack';
 import { useDateFormatter } from '../../components/SystemSettings';
 import { ThemedText } from '../../components/ThemedText';
 import { getUrgeTotal, type DailyUrges } from '../../domain/dailyUrges';
-import { spacing } from '../../theme/spacing';
+import { useSeriesStyles } from './UrgeSeries';
 
 interface UrgeChartProps {
   /** Oldest first; the last is today. */
@@ -26,25 +26,29 @@ const MIN_AXIS_MAXIMUM = 4;
 /** A bar's share of its day's width. */
 const BAR_WIDTH_FRACTION = 0.6;
 
-/** One series is solid and one is outlined, so color is not their only difference. */
-function useSeriesStyles(): Record<'resisted' | 'actedOn', RectProps> {
-  const { colors } = useTheme();
-  return {
-    resisted: { rx: 3, fill: colors.primary },
-    actedOn: {
-      rx: 3,
-      fill: colors.warningContainer,
-      stroke: colors.warning,
-      strokeWidth: 1.5,
-    },
-  };
-}
-
 function AxisLabel({ text }: { text: string | number }): ReactElement {
   return (
     <ThemedText variant="micro" weight="regular" color="secondaryText">
       {text}
     </ThemedText>
+  );
+}
+
+function DateAxis({ days }: Pick<UrgeChartProps, 'days'>): ReactElement {
+  const { formatDateAs } = useDateFormatter();
+  const middleIndex = Math.floor(days.length / 2);
+  // The flex values center the middle label under its bar.
+  const middleOffset = middleIndex + 0.5;
+  return (
+    <Inline aria-hidden>
+      <Stack style={{ flex: middleOffset }}>
+        <AxisLabel text={formatDateAs('shortDate', days[0].startAt)} />
+      </Stack>
+      <AxisLabel text={formatDateAs('shortDate', days[middleIndex].startAt)} />
+      <Stack align="flex-end" style={{ flex: days.length - middleOffset }}>
+        <AxisLabel text="Today" />
+      </Stack>
+    </Inline>
   );
 }
 
@@ -55,7 +59,6 @@ export function UrgeChart({
   onSelect,
 }: UrgeChartProps): ReactElement {
   const { colors } = useTheme();
-  const { formatDateAs } = useDateFormatter();
   const seriesStyles = useSeriesStyles();
   const plotWidthRef = useRef(1);
   // An even maximum keeps the middle label an integer.
@@ -160,39 +163,8 @@ export function UrgeChart({
             </Svg>
           </View>
         </View>
-        <Inline aria-hidden justify="space-between">
-          <AxisLabel text={formatDateAs('shortDate', days[0].startAt)} />
-          <AxisLabel
-            text={formatDateAs(
-              'shortDate',
-              days[Math.floor(days.length / 2)].startAt,
-            )}
-          />
-          <AxisLabel text="Today" />
-        </Inline>
+        <DateAxis days={days} />
       </Stack>
-    </Inline>
-  );
-}
-
-export function ChartLegend(): ReactElement {
-  const { resisted, actedOn } = useSeriesStyles();
-  const items = [
-    { name: 'Not acted on', seriesStyle: resisted },
-    { name: 'Reached out', seriesStyle: actedOn },
-  ];
-  return (
-    <Inline aria-hidden wraps style={styles.legend}>
-      {items.map(({ name, seriesStyle }) => (
-        <Inline key={name} gap="xs">
-          <Svg width={14} height={12}>
-            <Rect x={1} y={1} width={10} height={10} {...seriesStyle} />
-          </Svg>
-          <ThemedText variant="tag" weight="regular" color="secondaryText">
-            {name}
-          </ThemedText>
-        </Inline>
-      ))}
     </Inline>
   );
 }
@@ -201,5 +173,4 @@ const styles = StyleSheet.create({
   plot: { height: CHART_HEIGHT },
   // locationX is relative to the touched view, which must be the plot and not a bar.
   drawing: { pointerEvents: 'none' },
-  legend: { columnGap: spacing.lg },
 });

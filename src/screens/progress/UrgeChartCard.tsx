@@ -1,10 +1,12 @@
 import dayjs from 'dayjs';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
 import { Divider } from '../../components/RowGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Inline, Stack } from '../../components/Stack';
@@ -18,7 +20,8 @@ import {
 import type { UrgeLog } from '../../domain/records';
 import { useClockValue } from '../../hooks/useClockValue';
 import { formatCount, formatInteger } from '../../utils/formatCount';
-import { ChartLegend, UrgeChart } from './UrgeChart';
+import { UrgeChart } from './UrgeChart';
+import { UrgeLegend } from './UrgeSeries';
 
 const RANGE_OPTIONS = [7, 14, 30].map(value => ({
   value,
@@ -99,13 +102,11 @@ export function UrgeChartCard({
       />
       {urgeCount === 0 ? (
         <ThemedText variant="caption" color="secondaryText">
-          {urgeLogs.length === 0
-            ? 'When an urge comes, tap “I want to reach out” on Home. Each one shows up here.'
-            : `No urges logged in the last ${dayCount} days.`}
+          No urges logged in the last {dayCount} days.
         </ThemedText>
       ) : (
         <Stack gap="sm">
-          <ChartLegend />
+          <UrgeLegend />
           <Divider />
           <Inline>
             <IconButton
@@ -137,6 +138,19 @@ export function UrgeChartCard({
           </Inline>
         </Stack>
       )}
+    </Card>
+  );
+}
+
+/** Replaces UrgeChartCard until the first urge is logged. */
+export function EmptyUrgeChartCard(): ReactElement {
+  return (
+    <Card>
+      <Row
+        icon={ChartColumn}
+        title="No urges logged yet"
+        subtitle="When an urge comes, tap “I want to reach out” on Home. Each one shows up here, day by day."
+      />
     </Card>
   );
 }

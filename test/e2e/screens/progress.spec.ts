@@ -62,7 +62,7 @@ defineScreen('progress-chart-bar', 'pro-year', async page => {
   await openProgress()(page);
   await press(page, '30', 'radio');
   await page.getByRole('img', { name: /in the last 30 days/ }).click();
-  await page.getByText(/^2[67] Dec 2026$/).waitFor();
+  await page.getByText(/^Dec 2[67], 2026$/).waitFor();
 });
 defineScreen('milestone', unseenMilestone);
 defineScreen(
