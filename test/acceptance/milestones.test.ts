@@ -4,7 +4,9 @@ import {
   createState,
   getDaysAgo,
 } from '../../dev/sampleData/builders';
+import { SCENARIOS } from '../../dev/sampleData/scenarios';
 import { getMilestone } from '../../src/content/milestones';
+import { createLockedServices, enterPasscode } from '../appLock';
 import { createTestServices, type TestServices } from '../createTestServices';
 import {
   advanceTime,
@@ -120,6 +122,26 @@ describe('the announcement', () => {
     expect(queryMilestone('One week')).toBeOnTheScreen();
   });
 
+  it('stays unacknowledged behind the app lock', async () => {
+    const services = createLockedServices(createState());
+    jest.setSystemTime(new Date(getDaysAgo(-2)));
+
+    await launchApp(services);
+
+    const { runs } = await services.readStoredState();
+    expect(runs['run-0'].acknowledgedMilestoneDays).toBe(3);
+  });
+
+  it('follows the passcode', async () => {
+    const services = createLockedServices(createState());
+    jest.setSystemTime(new Date(getDaysAgo(-2)));
+    await launchApp(services);
+
+    await enterPasscode();
+
+    expect(queryMilestone('One week')).toBeOnTheScreen();
+  });
+
   it.each([false, true])(
     'does not follow a notification that opened it (write fails: %s)',
     async isWriteFailing => {
@@ -158,6 +180,18 @@ describe('the milestone screen', () => {
     expect(screen.getByText('Still ahead in this count')).toBeOnTheScreen();
     const { runs } = await services.readStoredState();
     expect(runs['run-0'].acknowledgedMilestoneDays).toBe(3);
+  });
+
+  it('leads to the paywall, with a tag, at the free journal limit', async () => {
+    const services = await renderApp(SCENARIOS['free-limits'](new Date()));
+    await pressNotification(services, 14);
+    expect(screen.getByText('Pro')).toBeOnTheScreen();
+
+    await press('Write about today');
+
+    expect(
+      screen.getByRole('heading', { name: 'Morrow Pro' }),
+    ).toBeOnTheScreen();
   });
 
   it('opens a new journal entry', async () => {

@@ -54,6 +54,45 @@ describe('the figures', () => {
   });
 });
 
+describe('an urge saved while the tab is not focused', () => {
+  async function saveUrgeFromHome(): Promise<void> {
+    await openProgress();
+    await press('Home', 'tab');
+    await press('I want to reach out');
+    await press('Look at old photos');
+    await press('Did not reach out');
+  }
+
+  it('is not counted yet', async () => {
+    await saveUrgeFromHome();
+
+    expect(
+      screen.getByLabelText('0 urges not acted on', {
+        includeHiddenElements: true,
+      }),
+    ).toBeOnTheScreen();
+  });
+
+  it('is counted on return', async () => {
+    await saveUrgeFromHome();
+    await press('Done');
+
+    await press('Progress', 'tab');
+
+    expect(screen.getByLabelText('1 urge not acted on')).toBeOnTheScreen();
+  });
+});
+
+it('opens past checks from the streak', async () => {
+  await openProgress();
+
+  await press(/0 nights in a row/);
+
+  expect(
+    screen.getByRole('heading', { name: 'Past checks' }),
+  ).toBeOnTheScreen();
+});
+
 describe('the urge chart', () => {
   const openChart = () =>
     openWithUrges([

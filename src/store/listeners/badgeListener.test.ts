@@ -4,6 +4,7 @@ import {
   getDaysAgo,
   type StateOptions,
 } from '../../../dev/sampleData/builders';
+import { createNightChecks } from '../../../test/createNightChecks';
 import {
   createTestServices,
   launchStore,
@@ -40,19 +41,10 @@ function createUrgeSlices(fields: Partial<UrgeLog>): CreateSlices {
 }
 
 function createCheckSlices(nightsAgo: number[]): StateOptions {
-  const nightChecks = nightsAgo.map(days => {
-    const savedAt = getDaysAgo(days);
-    const nightDate = getLocalDate(savedAt);
-    return {
-      id: nightDate,
-      nightDate,
-      keptDistance: false,
-      pulls: [],
-      note: '',
-      savedAt,
-    };
-  });
-  return { nightChecks: createCollection(nightChecks) };
+  const nightDates = nightsAgo.map(days => getLocalDate(getDaysAgo(days)));
+  return {
+    nightChecks: createNightChecks(nightDates, { keptDistance: false }),
+  };
 }
 
 const getIndexes = (count: number) => [...Array(count).keys()];
