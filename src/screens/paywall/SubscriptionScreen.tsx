@@ -74,7 +74,7 @@ export function SubscriptionScreen(): ReactElement {
         <BenefitList />
       </RowGroup>
       <ThemedText variant="caption" color="secondaryText" align="center">
-        Deleting Morrow or its data does not cancel a subscription.
+        Deleting the app does not cancel a subscription.
       </ThemedText>
       <DocumentLinks />
     </Screen>
