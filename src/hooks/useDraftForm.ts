@@ -68,16 +68,20 @@ export function useDraftForm<Values extends object>({
   });
   const writtenValuesRef = useRef<Values | undefined>(form.values);
 
-  const flushDraft = useLatestCallback(() => {
+  const flushDraft = useLatestCallback(async () => {
     if (isSubmittingRef.current || form.values === writtenValuesRef.current) {
       return;
     }
     writtenValuesRef.current = form.values;
     const isUnchanged =
       serializeTrimmed(form.values) === serializeTrimmed(initialValues);
-    dispatch(
+    const isWritten = await dispatch(
       isUnchanged ? discardDraft(draftKey) : saveDraft(draftKey, form.values),
     );
+    if (!isWritten) {
+      // Makes the next flush retry.
+      writtenValuesRef.current = undefined;
+    }
   });
 
   useEffect(() => {

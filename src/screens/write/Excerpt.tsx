@@ -6,11 +6,18 @@ interface ExcerptProps {
   text: string;
   /** Moves the excerpt to this term's first match. */
   searchTerm?: string;
+  lineCount?: number;
 }
 
 /** The first lines of a long text. */
-export function Excerpt({ text, searchTerm }: ExcerptProps): ReactElement {
+export function Excerpt({
+  text,
+  searchTerm,
+  lineCount = 3,
+}: ExcerptProps): ReactElement {
   return (
-    <ThemedText numberOfLines={3}>{getExcerpt(text, searchTerm)}</ThemedText>
+    <ThemedText numberOfLines={lineCount}>
+      {getExcerpt(text, searchTerm)}
+    </ThemedText>
   );
 }

@@ -50,7 +50,7 @@ export function IncidentEditorScreen({
       <EntryBodyField
         ref={bodyRef}
         label="What happened?"
-        placeholder="What they said or did, and how it left you feeling. Stop whenever you need to."
+        placeholder="What they said or did, and how it felt. You can stop at any point."
         {...form.getTextFieldProps('body')}
       />
       <Stack>

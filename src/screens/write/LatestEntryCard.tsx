@@ -35,7 +35,7 @@ export function LatestEntryCard(): ReactElement {
               {formatDay(entry.createdAt, today)}
             </ThemedText>
           </AdaptiveInline>
-          <Excerpt text={entry.body} />
+          <Excerpt text={entry.body} lineCount={2} />
         </Card>
       ) : (
         <Card>

@@ -25,7 +25,7 @@ const URGE_LIST: ListDefinition<UrgeLog> = {
   emptyState: {
     title: 'See what gets you through',
     message:
-      'After you tap “I want to reach out” on Home, the urge and what you did instead show up here. You can also add one from earlier. An urge never resets your count.',
+      'Each time you use “I want to reach out”, the urge and what you did instead show up here. You can also add one from earlier.',
   },
 };
 

@@ -72,7 +72,7 @@ export function Composer({
         >
           {remainingCount > 0
             ? `${formatCount(remainingCount, 'free message')} left`
-            : 'No free messages left. You can still write one and let it go.'}
+            : 'No free messages left. You can still write.'}
         </ThemedText>
       )}
       {characterCount >= COUNT_THRESHOLD && (
@@ -106,7 +106,11 @@ export function Composer({
         onClose={closeLimitDialog}
       >
         <Stack gap="sm">
-          <Button label="Keep it with Pro" onPress={saveWithPro} />
+          <Button
+            variant="outline"
+            label="Keep it with Pro"
+            onPress={saveWithPro}
+          />
           <Button
             variant="tonal"
             label="Let it go unsaved"

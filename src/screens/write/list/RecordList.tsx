@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { contentColumnStyle } from '../../../components/screen/ContentColumn';
@@ -41,7 +41,13 @@ export const RecordList = memo(function RecordListContent<
   const countLabel = useCountLabel(definition.collection);
   const resultLabel = searchResult ? getResultLabel(searchResult) : undefined;
   const shownRecords = searchResult?.matches ?? records;
+  const listRef = useRef<FlatList<Item>>(null);
+  const searchKey = searchResult?.terms.join(' ');
   useAnnouncement(resultLabel);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchKey]);
 
   function getSectionTitle(record: Item | undefined): string | undefined {
     return record && definition.getSectionTitle?.(record, formatter, today);
@@ -64,8 +70,7 @@ export const RecordList = memo(function RecordListContent<
 
   return (
     <FlatList
-      // A new list starts at its top, whatever the scroll offset of the previous one.
-      key={searchResult ? 'results' : 'records'}
+      ref={listRef}
       data={shownRecords}
       renderItem={renderRow}
       initialNumToRender={8}

@@ -27,6 +27,18 @@ export function useSearchResult<Item>(
     let matches: Item[] = [];
     let timer: ReturnType<typeof setTimeout> | undefined;
 
+    // When only `records` changed, a first page would shorten the list under the user.
+    function publishResult(isComplete: boolean): void {
+      const nextResult = { terms, matches, isComplete };
+      startTransition(() =>
+        setResult(previous =>
+          !isComplete && previous?.terms.join(' ') === terms.join(' ')
+            ? previous
+            : nextResult,
+        ),
+      );
+    }
+
     function runBatch(startIndex: number): void {
       const batch = searchBatch(records, terms, startIndex);
       const hadFirstPage = matches.length >= FIRST_PAGE_SIZE;
@@ -34,7 +46,7 @@ export function useSearchResult<Item>(
       const isComplete = batch.nextIndex === records.length;
       const isFirstPage = !hadFirstPage && matches.length >= FIRST_PAGE_SIZE;
       if (terms.length > 0 && (isComplete || isFirstPage)) {
-        startTransition(() => setResult({ terms, matches, isComplete }));
+        publishResult(isComplete);
       }
       if (!isComplete) {
         timer = setTimeout(() => runBatch(batch.nextIndex), 0);
