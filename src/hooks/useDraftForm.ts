@@ -97,11 +97,13 @@ export function useDraftForm<Values extends object>({
     };
   }, [lifecycle, flushDraft]);
 
-  function discardChanges(): void {
+  const discardChanges = useLatestCallback(() => {
+    // An unmount before the next render would otherwise flush the discarded values.
+    writtenValuesRef.current = form.values;
     form.setFields(initialValues);
     setIsDraftRestored(false);
     dispatch(discardDraft(draftKey));
-  }
+  });
 
   return { ...form, isDraftRestored, discardChanges };
 }

@@ -18,12 +18,11 @@ import { RecordListScreen } from './list/RecordListScreen';
 
 function IncidentSummary({
   record,
-  searchTerm,
 }: SummaryProps<IncidentEntry>): ReactElement {
   return (
     <>
       <IncidentHeading entry={record} />
-      <Excerpt text={record.body} searchTerm={searchTerm} />
+      <Excerpt text={record.body} />
     </>
   );
 }

@@ -11,7 +11,6 @@ import { RecordListScreen } from './list/RecordListScreen';
 function JournalSummary({
   record,
   today,
-  searchTerm,
 }: SummaryProps<JournalEntry>): ReactElement {
   const { formatDayAndTime } = useDateFormatter();
   return (
@@ -19,7 +18,7 @@ function JournalSummary({
       <ThemedText variant="caption" weight="medium" color="primaryText">
         {formatDayAndTime(record.createdAt, today)}
       </ThemedText>
-      <Excerpt text={record.body} searchTerm={searchTerm} />
+      <Excerpt text={record.body} />
     </>
   );
 }

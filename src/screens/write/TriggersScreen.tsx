@@ -22,10 +22,7 @@ function Keyword({
   );
 }
 
-function TriggerSummary({
-  record,
-  searchTerm,
-}: SummaryProps<Trigger>): ReactElement {
+function TriggerSummary({ record }: SummaryProps<Trigger>): ReactElement {
   return (
     <Stack gap="sm">
       <Stack>
@@ -34,7 +31,7 @@ function TriggerSummary({
       </Stack>
       <Stack>
         <Keyword text="I will" variant="caption" />
-        <Excerpt text={record.plan} searchTerm={searchTerm} />
+        <Excerpt text={record.plan} />
       </Stack>
     </Stack>
   );

@@ -62,7 +62,6 @@ export const RecordList = memo(function RecordListContent<
         definition={definition}
         record={item}
         today={today}
-        searchTerm={searchResult?.terms[0]}
         heading={isSectionStart ? sectionTitle : undefined}
       />
     );

@@ -6,6 +6,7 @@ import { TextField } from '../../../components/form/TextField';
 import { IconButton } from '../../../components/IconButton';
 import { ContentColumn } from '../../../components/screen/ContentColumn';
 import { spacing } from '../../../theme/spacing';
+import { SearchTermContext } from '../Excerpt';
 import type { ListDefinition } from './listDefinition';
 import { RecordList } from './RecordList';
 import { useSearchResult } from './useSearchResult';
@@ -49,11 +50,13 @@ export function SearchableRecords<Item extends { id: string }>({
           }
         />
       </SearchColumn>
-      <RecordList
-        definition={definition}
-        records={records}
-        searchResult={result}
-      />
+      <SearchTermContext value={result?.terms[0]}>
+        <RecordList
+          definition={definition}
+          records={records}
+          searchResult={result}
+        />
+      </SearchTermContext>
     </>
   );
 }

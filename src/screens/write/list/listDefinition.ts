@@ -7,8 +7,6 @@ import type { DateFormatter } from '../../../utils/dateFormatter';
 export interface SummaryProps<Item> {
   record: Item;
   today: Date;
-  /** The first term of the search that found `record`. */
-  searchTerm?: string;
 }
 
 /** What differs between the lists of the Write tab. */
