@@ -22,7 +22,7 @@ test('a new user sets up a count, gets through an urge, reports contact, and fin
     await expect(page.getByText(SAMPLE_REASON)).toBeVisible();
     await press(page, 'Reread old messages');
     await press(page, 'Did not reach out');
-    await press(page, 'Back to my day');
+    await press(page, 'Done');
     await expect(counter).toContainText('2 days');
   });
 
