@@ -4,6 +4,7 @@ import { useAnnouncement } from '../../components/hooks/useAnnouncement';
 import { Stack } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
 import { showToast } from '../../components/Toast';
+import { useAppLock } from '../../hooks/useAppLock';
 import { useAppDispatch } from '../../store/hooks';
 import { loadSavedData } from '../../store/thunks/storage';
 import { DeleteDataDialog } from '../common/DeleteDataDialog';
@@ -13,7 +14,8 @@ const TITLE = "We couldn't open your saved data";
 export function ReadFailureNotice(): ReactElement {
   const dispatch = useAppDispatch();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
-  useAnnouncement(TITLE);
+  const { isLocked } = useAppLock();
+  useAnnouncement(isLocked ? undefined : TITLE);
 
   async function retryRead(): Promise<void> {
     if (!(await dispatch(loadSavedData()))) {
