@@ -95,10 +95,11 @@ describe('the Android dialogs', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
-  it('closes when the app goes to the background', () => {
+  it('closes when the app returns from the background', () => {
     const { onClose } = renderPicker(AndroidPicker);
-
     (appLifecycle as FakeLifecycle).setState('background');
+
+    (appLifecycle as FakeLifecycle).setState('active');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });

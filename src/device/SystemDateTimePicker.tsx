@@ -59,11 +59,12 @@ export function AndroidPicker({
       onChange(date);
     }
   });
-  // The dialog is a window of its own, so it would stay above the privacy cover and the lock.
+  // The dialog is a window of its own, so it would stay above the lock. It closes on return,
+  // because the library's dismissal fails once the activity has saved its state.
   useEffect(
     () =>
       appLifecycle.subscribe(state => {
-        if (state === 'background') {
+        if (state === 'active') {
           handleDismiss();
         }
       }),
