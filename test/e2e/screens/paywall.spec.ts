@@ -73,11 +73,11 @@ defineScreen('subscription-free', freeState, openSubscription);
 defineScreen('subscription-active', proState, openSubscription);
 defineScreen('subscription-ended', endedState, openSubscription);
 defineScreen('subscription-unconfirmed', proState, async page => {
+  await openSubscription(page);
   await setOutcome(page, 'unreachable');
   await page.evaluate(
     milliseconds => window.preview.advanceClock(milliseconds),
     34 * DAY_MS,
   );
-  await openSubscription(page);
   await press(page, /^Restore purchase/);
 });
