@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ThemedText } from '../../components/ThemedText';
 import { BadgeMedal } from './BadgeMedal';
 import { MEDAL_COUNT, MedalRow, useMedalSize } from './MedalRow';
 import { SectionCard } from './SectionCard';
@@ -26,9 +25,6 @@ export function BadgesCard(): ReactElement {
           />
         ))}
       </MedalRow>
-      <ThemedText variant="caption" color="secondaryText">
-        {summary}
-      </ThemedText>
     </SectionCard>
   );
 }

@@ -1,6 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs } from 'react-native-svg';
+import { useIsLargeText } from '../../components/hooks/useIsLargeText';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Stack } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
@@ -26,13 +27,13 @@ export function MilestoneMedal({
   nextProgress,
   size,
 }: MilestoneMedalProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const gradientId = useId();
   const label = (
     <ThemedText
-      variant="label"
+      variant={isLargeText ? 'cell' : 'label'}
       weight="semibold"
       color={TEXT_COLORS[status]}
-      maxFontSizeMultiplier={1.1}
     >
       {days}
     </ThemedText>

@@ -46,23 +46,6 @@ export function MilestoneScreen({
           </ThemedText>
         </Stack>
       }
-      footer={
-        <>
-          <Button
-            variant="scenePrimary"
-            label="Keep going"
-            onPress={navigation.goBack}
-          />
-          <Inline justify="center">
-            <WriteButton
-              variant="sceneText"
-              label="Write about today"
-              onPress={addRecord}
-            />
-            {needsPro && <Tag label="Pro" tone="scene" />}
-          </Inline>
-        </>
-      }
     >
       <Note gap="md" align="center">
         {!isReached && <Tag label="Still ahead in this count" tone="scene" />}
@@ -76,6 +59,22 @@ export function MilestoneScreen({
           A common pattern, not a promise.
         </ThemedText>
       </Note>
+      {/* Not a footer, which would cover the note on a short screen. */}
+      <Stack gap="sm">
+        <Button
+          variant="scenePrimary"
+          label="Keep going"
+          onPress={navigation.goBack}
+        />
+        <Inline justify="center">
+          <WriteButton
+            variant="sceneText"
+            label="Write about today"
+            onPress={addRecord}
+          />
+          {needsPro && <Tag label="Pro" tone="scene" />}
+        </Inline>
+      </Stack>
     </SceneScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/screen/Screen';
 import { TopBar } from '../../components/screen/TopBar';
 import { Stack } from '../../components/Stack';
@@ -13,11 +14,16 @@ export function MilestoneTimelineScreen(): ReactElement {
   const { entries, hiddenCount, now, nextProgress } = useMilestoneTimeline();
   return (
     <Screen header={<TopBar title="Milestones" onExit={navigation.goBack} />}>
-      <ThemedText variant="caption" color="secondaryText">
-        {entries.length > 0
-          ? 'What some people notice along the way. Not promises.'
-          : 'You have passed every milestone, and your count carries on.'}
-      </ThemedText>
+      {entries.length > 0 ? (
+        <ThemedText variant="caption" color="secondaryText">
+          What some people notice along the way. Not promises.
+        </ThemedText>
+      ) : (
+        <EmptyState
+          title="More than a year apart"
+          message="You have passed every milestone, and your count carries on."
+        />
+      )}
       <HiddenHistoryRow count={hiddenCount} noun="milestone" />
       <Stack>
         {entries.map((entry, index) => (

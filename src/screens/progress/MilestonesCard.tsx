@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ThemedText } from '../../components/ThemedText';
 import { getMilestone } from '../../content/milestones';
 import { MEDAL_COUNT, MedalRow, useMedalSize } from './MedalRow';
 import { MilestoneMedal } from './MilestoneMedal';
@@ -39,11 +38,6 @@ export function MilestonesCard(): ReactElement {
           />
         ))}
       </MedalRow>
-      {!nextEntry && (
-        <ThemedText variant="caption" color="secondaryText">
-          {summary}
-        </ThemedText>
-      )}
     </SectionCard>
   );
 }

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { Divider } from '../../components/RowGroup';
-import { getRunTotals, getVisibleRuns } from '../../domain/runHistory';
-import { splitDuration } from '../../domain/time';
+import { getVisibleRuns } from '../../domain/runHistory';
 import { useIsPro } from '../../hooks/useIsPro';
-import { formatCount } from '../../utils/formatCount';
 import { RunSummary } from './RunSummary';
 import { SectionCard } from './SectionCard';
 import { useRuns } from './useRuns';
@@ -15,7 +13,6 @@ export function RunsCard(): ReactElement {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const { runs, now } = useRuns();
-  const totalDays = splitDuration(getRunTotals(runs, now).totalMs).days;
   const shownRuns = getVisibleRuns(
     runs.slice(0, PREVIEW_RUN_COUNT),
     now,
@@ -24,10 +21,6 @@ export function RunsCard(): ReactElement {
   return (
     <SectionCard
       title="Your counts"
-      summary={`${formatCount(runs.length, 'count')}, ${formatCount(
-        totalDays,
-        'day',
-      )} in all`}
       onPress={() => navigation.navigate('Runs')}
     >
       {shownRuns.map((run, index) => (

@@ -6,8 +6,8 @@ import type { PressHandler } from '../../components/Touchable';
 
 interface SectionCardProps {
   title: string;
-  /** What screen readers speak in place of the children. */
-  summary: string;
+  /** A line under the children, and their text equivalent if they are decorative. */
+  summary?: string;
   /** Opens the full list. */
   onPress: PressHandler;
 }
@@ -20,11 +20,7 @@ export function SectionCard({
   children,
 }: PropsWithChildren<SectionCardProps>): ReactElement {
   return (
-    <Card
-      gap="md"
-      aria-label={`${title}. ${summary}. See all`}
-      onPress={onPress}
-    >
+    <Card gap="md" onPress={onPress}>
       <AdaptiveInline gap="xs" justify="space-between">
         <ThemedText variant="label">{title}</ThemedText>
         <ThemedText variant="smallLabel" color="primaryText">
@@ -32,6 +28,11 @@ export function SectionCard({
         </ThemedText>
       </AdaptiveInline>
       {children}
+      {summary !== undefined && (
+        <ThemedText variant="caption" color="secondaryText">
+          {summary}
+        </ThemedText>
+      )}
     </Card>
   );
 }
