@@ -88,6 +88,16 @@ describe('the session player', () => {
     expectHeading('If you have ever been afraid of them');
   });
 
+  it('opens the exercise that a link names', async () => {
+    await renderApp(createState());
+    await openSession(/Riding out an urge/);
+    await advanceSteps(3);
+
+    await press('Try counting breaths');
+
+    expectHeading('Counting breaths');
+  });
+
   it('stores no progress when closed early', async () => {
     const services = await openFirstSession();
     await press('Next');

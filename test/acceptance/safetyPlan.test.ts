@@ -42,6 +42,17 @@ describe('editing the safety plan', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens from the helplines', async () => {
+    await renderApp(createState());
+    await press('Help');
+
+    await press(/safety plan/i);
+
+    expect(
+      screen.getByRole('button', { name: 'Start my plan' }),
+    ).toBeOnTheScreen();
+  });
+
   it('stores a partial plan, trimmed and without blank lines', async () => {
     const services = await launchIntoPlan();
     await press('Start my plan');

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
@@ -56,7 +55,7 @@ function ContinueButton({ sessionId }: { sessionId: number }): ReactElement {
   return (
     <Button
       size="small"
-      icon={isLocked ? Lock : Play}
+      icon={isLocked ? undefined : Play}
       label={isLocked ? 'Open with Pro' : unlockedLabel}
       onPress={openSession}
     />

@@ -59,7 +59,7 @@ export function SessionPlayer({
         />
       }
       footer={
-        <Inline gap="md" align="stretch">
+        <Inline wraps gap="md" align="stretch">
           {stepIndex > 0 && (
             <BackButton
               variant="outline"
@@ -124,9 +124,10 @@ const Step = styled(Stack)`
 `;
 
 const BackButton = styled(Button)`
-  min-width: 32%;
+  flex-grow: 1;
 `;
 
 const ForwardButton = styled(Button)`
-  flex: 1;
+  flex-grow: 3;
+  max-width: 100%;
 `;

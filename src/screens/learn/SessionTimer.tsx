@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { useAnnouncement } from '../../components/hooks/useAnnouncement';
+import { useIsLargeText } from '../../components/hooks/useIsLargeText';
 import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Inline, Stack } from '../../components/Stack';
@@ -37,6 +38,7 @@ export function SessionTimer({
   const isRunning = status === 'running';
   const isFinished = status === 'finished';
   const remainingSeconds = durationSeconds - elapsedSeconds;
+  const digitWidth = useIsLargeText() ? 25 : 20;
   useAnnouncement(isFinished ? 'Time is up' : undefined);
 
   // Auto-lock would send the app to the background, which pauses the timer.
@@ -75,10 +77,11 @@ export function SessionTimer({
           ) : (
             [...formatMinutesAndSeconds(remainingSeconds)].map(
               (character, index) => (
-                <CharacterCell key={index} $isDigit={character !== ':'}>
-                  <ThemedText variant="title" maxFontSizeMultiplier={1}>
-                    {character}
-                  </ThemedText>
+                <CharacterCell
+                  key={index}
+                  $width={character === ':' ? digitWidth / 2 : digitWidth}
+                >
+                  <ThemedText variant="title">{character}</ThemedText>
                 </CharacterCell>
               ),
             )
@@ -96,7 +99,7 @@ export function SessionTimer({
 }
 
 /** Poppins has no tabular figures, so each character has a fixed width. */
-const CharacterCell = styled.View<{ $isDigit: boolean }>`
+const CharacterCell = styled.View<{ $width: number }>`
   align-items: center;
-  width: ${({ $isDigit }) => ($isDigit ? 18 : 9)}px;
+  width: ${({ $width }) => $width}px;
 `;

@@ -103,3 +103,14 @@ defineScreen('safety-plan-editor-error', 'day-12', async page => {
   await typeText(page, 'Code word', 'Marmalade '.repeat(21));
   await press(page, 'Save');
 });
+defineScreen('session-last-step', 'day-12', page =>
+  openFromLearn(page, 'Continue', ...Array(4).fill('Next')),
+);
+defineScreen('session-locked', 'pro-year', async page => {
+  await openFromLearn(page, 'Continue');
+  await page.evaluate(() => {
+    window.preview.services.billing.isSubscribed = false;
+    window.preview.advanceClock(1000);
+  });
+  await page.getByText('Part of Morrow Pro').waitFor();
+});
