@@ -11,6 +11,7 @@ import { Icon } from '../../components/Icon';
 import { ProgressRing } from '../../components/ProgressRing';
 import { Inline, Stack } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { usePausableTimer } from '../../hooks/usePausableTimer';
 import { useServices } from '../../services/Services';
 import { useAppStore } from '../../store/hooks';
@@ -40,15 +41,7 @@ export function SessionTimer({
   const remainingSeconds = durationSeconds - elapsedSeconds;
   const digitWidth = useIsLargeText() ? 25 : 20;
   useAnnouncement(isFinished ? 'Time is up' : undefined);
-
-  // Auto-lock would send the app to the background, which pauses the timer.
-  useEffect(() => {
-    if (!isRunning) {
-      return undefined;
-    }
-    deviceControls.setKeepAwake(true);
-    return () => deviceControls.setKeepAwake(false);
-  }, [deviceControls, isRunning]);
+  useKeepAwake(isRunning);
 
   useEffect(() => {
     if (isFinished && store.getState().preferences.hapticsOn) {
