@@ -1,3 +1,9 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    // Metro's default tries .json before .ts, unlike TypeScript, Jest and Vite. It would resolve
+    // "content/sessions" to sessions.json instead of the sessions.ts beside it.
+    sourceExts: ['js', 'jsx', 'ts', 'tsx', 'json'],
+  },
+});

@@ -37,6 +37,7 @@ function buildBundle(platform) {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    '--reset-cache',
     `--bundle-output=${scriptPath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);

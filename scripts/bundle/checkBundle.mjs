@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { Lang, parse } from '@ast-grep/napi';
 
@@ -36,9 +37,28 @@ function findNetworkApis(filePath, source) {
     .map(node => node.text());
 }
 
+/** Returns the TypeScript module of the same name as a bundled JSON file, if the bundle lacks it. */
+function findShadowedModule(filePath, bundledPaths, rootDirectory) {
+  const modulePath = filePath.replace(/\.json$/, '.ts');
+  const isShadowed =
+    !bundledPaths.includes(modulePath) &&
+    existsSync(path.join(rootDirectory, modulePath));
+  return isShadowed ? modulePath : undefined;
+}
+
 /** Yields each reason why the bundle must not be released. */
 export function* checkBundle({ sourceMap, bytecodeSize, rootDirectory }) {
-  for (const { filePath, source } of listOwnModules(sourceMap, rootDirectory)) {
+  const modules = listOwnModules(sourceMap, rootDirectory);
+  const bundledPaths = modules.map(({ filePath }) => filePath);
+  for (const { filePath, source } of modules) {
+    const shadowedPath = findShadowedModule(
+      filePath,
+      bundledPaths,
+      rootDirectory,
+    );
+    if (shadowedPath) {
+      yield `An import resolved to ${filePath} instead of ${shadowedPath}`;
+    }
     if (DEVELOPMENT_PATH_PATTERN.test(filePath)) {
       yield `The bundle holds development file ${filePath}`;
     }

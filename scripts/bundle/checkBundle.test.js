@@ -1,7 +1,7 @@
 import { BYTECODE_BUDGET_BYTES, checkBundle } from './checkBundle.mjs';
 
 function findProblems(modules, bytecodeSize = BYTECODE_BUDGET_BYTES - 1) {
-  const rootDirectory = '/project';
+  const rootDirectory = process.cwd();
   const sourceMap = {
     sources: Object.keys(modules).map(name => `${rootDirectory}/${name}`),
     sourcesContent: Object.values(modules),
@@ -39,6 +39,21 @@ it('accepts the name of a network API in a comment, a string or a longer name', 
 it("accepts a library's network code and test directory", () => {
   expect(
     findProblems({ 'node_modules/library/test/index.js': 'fetch(url);' }),
+  ).toEqual([]);
+});
+
+it('reports a JSON file that was resolved in place of its module', () => {
+  expect(findProblems({ 'src/content/sessions.json': '[]' })).toEqual([
+    'An import resolved to src/content/sessions.json instead of src/content/sessions.ts',
+  ]);
+});
+
+it('accepts a JSON file that is bundled with its module', () => {
+  expect(
+    findProblems({
+      'src/content/sessions.json': '[]',
+      'src/content/sessions.ts': '',
+    }),
   ).toEqual([]);
 });
 
