@@ -1,4 +1,4 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { Provider } from 'react-redux';
 import { createState } from '../../dev/sampleData/builders';
@@ -148,6 +148,19 @@ describe('useDraftForm', () => {
     await form.submit();
     await advanceTime(1000);
     await form.unmount();
+
+    expect(await readDraftValues()).toBeUndefined();
+  });
+
+  it('writes no draft when it unmounts in the same tick as a discard', async () => {
+    const { form, readDraftValues } = await createFixture();
+    await form.typeText('Typed');
+
+    await act(async () => {
+      form.result.current.discardChanges();
+      screen.unmount();
+    });
+    await advanceTime(0);
 
     expect(await readDraftValues()).toBeUndefined();
   });

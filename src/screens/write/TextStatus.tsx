@@ -12,23 +12,22 @@ interface TextStatusProps {
   error?: string;
 }
 
-/** The character count of `text`, beside its length error or `error`. */
+/** The character count of `text` beside `error`, or the length error of `text` in place of both. */
 export function TextStatus({
   text,
   characterLimit,
   error,
 }: TextStatusProps): ReactElement {
   const lengthError = getLengthError(text, characterLimit);
+  if (lengthError !== undefined) {
+    return <FieldMessage error={lengthError} />;
+  }
   return (
     <Inline gap="md" align="flex-start">
       <Stack isFlexible>
-        <FieldMessage error={lengthError ?? error} />
+        <FieldMessage error={error} />
       </Stack>
-      <ThemedText
-        variant="cell"
-        weight="regular"
-        color={lengthError ? 'danger' : 'secondaryText'}
-      >
+      <ThemedText variant="cell" weight="regular" color="secondaryText">
         {formatInteger(countCharacters(text))} / {formatInteger(characterLimit)}
       </ThemedText>
     </Inline>

@@ -45,6 +45,7 @@ export function Composer({
   });
   const { value, onChangeText } = form.getTextFieldProps('body');
   const characterCount = countCharacters(value);
+  const isCountShown = characterCount >= COUNT_THRESHOLD;
 
   function closeLimitDialog(): void {
     setIsLimitDialogOpen(false);
@@ -63,7 +64,7 @@ export function Composer({
 
   return (
     <>
-      {remainingCount !== null && (
+      {remainingCount !== null && !isCountShown && (
         <ThemedText
           variant="cell"
           weight="regular"
@@ -75,7 +76,7 @@ export function Composer({
             : 'No free messages left. You can still write.'}
         </ThemedText>
       )}
-      {characterCount >= COUNT_THRESHOLD && (
+      {isCountShown && (
         <TextStatus text={value} characterLimit={PRETEND_MESSAGE_LIMIT} />
       )}
       <Inline gap="sm" align="flex-end">
@@ -85,7 +86,7 @@ export function Composer({
             isLabelHidden
             placeholder={isLargeText ? 'Write…' : "Write what you'd say…"}
             lineCount={1}
-            maxLineCount={4}
+            maxLineCount={isLargeText ? 2 : 4}
             value={value}
             onChangeText={onChangeText}
           />

@@ -69,7 +69,7 @@ export function EntryBodyField({
           multiline
           aria-label={label}
           value={value}
-          style={[styles.input, { color: colors.text }]}
+          style={[styles.input, { color: colors.text, fontSize, lineHeight }]}
           maxFontSizeMultiplier={maxScale}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.primary}
@@ -107,8 +107,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     fontFamily: fonts.regular,
-    fontSize,
-    lineHeight,
     textAlignVertical: 'top',
     outlineWidth: 0,
     outlineStyle: 'solid',
