@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type Joi from 'joi';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
+import type { Collection } from '../../../domain/records';
 import {
   getDraftKey,
   type EditableCollection,
@@ -24,6 +25,10 @@ import { useDeleteRecord } from '../useDeleteRecord';
 
 /** Without `id` the editor creates a record. */
 export type EditorParams = { id?: string } | undefined;
+
+type EditableCollections = {
+  [Name in EditableCollection]: Collection<EditableRecords[Name]>;
+};
 
 interface RecordFormOptions<Name extends EditableCollection, Values> {
   collection: Name;
@@ -60,9 +65,9 @@ export function useRecordForm<
   const requestDeletion = useDeleteRecord(collection);
   const [{ id, draftKey, isNew, initialValues }] = useState(() => {
     const recordId = params?.id ?? createUuid();
-    const record = store.getState()[collection][recordId] as
-      | EditableRecords[Name]
-      | undefined;
+    const collections: EditableCollections = store.getState();
+    const record: EditableRecords[Name] | undefined =
+      collections[collection][recordId];
     return {
       id: recordId,
       draftKey: getDraftKey(collection, record?.id),
