@@ -5,6 +5,7 @@ import {
   getDaysAgo,
   SAMPLE_REASON,
 } from '../../dev/sampleData/builders';
+import { SCENARIOS } from '../../dev/sampleData/scenarios';
 import { URGE_TYPES } from '../../src/content/urgeTypes';
 import type { Trigger, UrgeAction, UrgeLog } from '../../src/domain/records';
 import { createTestServices, type TestServices } from '../createTestServices';
@@ -117,6 +118,18 @@ describe('the urge screen', () => {
 
     expect(screen.queryByText('Helped before')).toBeNull();
   });
+
+  it.each([/^Pretend message/, /^What really happened/])(
+    'opens no paywall from %s at the free limits',
+    async buttonName => {
+      await openNextStep(SCENARIOS['free-limits'](new Date()));
+
+      await press(buttonName);
+
+      expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+      expect(screen.queryByRole('heading', { name: 'Morrow Pro' })).toBeNull();
+    },
+  );
 
   it('keeps an unfinished urge across a visit to another app', async () => {
     const services = await openNextStep();

@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/Icon';
 import { Inline, Stack } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface OptionTileProps {
   label: string;
@@ -16,9 +16,6 @@ interface OptionTileProps {
   hasHelpedBefore?: boolean;
   onPress(): void;
 }
-
-/** On a narrower screen, half a row cannot hold the icon beside the longest word. */
-const MIN_WIDTH_FOR_ICON = 360;
 
 export function HelpedBeforeTag(): ReactElement {
   return (
@@ -36,7 +33,7 @@ export function OptionTile({
   hasHelpedBefore = false,
   onPress,
 }: OptionTileProps): ReactElement {
-  const hasIcon = useSafeAreaFrame().width >= MIN_WIDTH_FOR_ICON;
+  const hasIcon = !useIsNarrowScreen();
   return (
     <Card style={styles.tile} onPress={onPress}>
       <Inline gap="sm">

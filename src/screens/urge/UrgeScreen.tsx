@@ -17,6 +17,7 @@ import { useCurrentRun } from '../../hooks/useCount';
 import { useServices } from '../../services/Services';
 import { useAppStore } from '../../store/hooks';
 import { selectCurrentRun } from '../../store/selectors/runs';
+import { CONTROL_HEIGHT } from '../../theme/spacing';
 import { ContactSheet } from '../common/ContactSheet';
 import { RulesCard } from '../common/RulesCard';
 import { NextStepCard } from './NextStepCard';
@@ -25,9 +26,16 @@ import { TriggerPlansCard } from './TriggerPlansCard';
 import { UrgeClosing } from './UrgeClosing';
 import { UrgeOptions } from './UrgeOptions';
 import { UrgeTypeGrid } from './UrgeTypeGrid';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { useUrge } from './useUrge';
 
 type Outcome = 'resisted' | 'reachedOut' | 'reachedOutBeforeStart';
+
+/** Smaller type at full height, which keeps each outcome on one line. */
+const NARROW_BUTTON_PROPS = {
+  size: 'small',
+  style: { minHeight: CONTROL_HEIGHT },
+} as const;
 
 export function UrgeScreen(): ReactElement {
   const navigation = useNavigation();
@@ -40,6 +48,7 @@ export function UrgeScreen(): ReactElement {
   const reasonRef = useAccessibilityFocus();
   const [savedOutcome, setSavedOutcome] = useState<Outcome>();
   const [blockedExit, setBlockedExit] = useState<NavigationAction>();
+  const buttonProps = useIsNarrowScreen() ? NARROW_BUTTON_PROPS : undefined;
   const hasActed = urge.actionTaken !== 'none';
 
   usePreventRemove(hasActed && savedOutcome === undefined, ({ data }) =>
@@ -87,10 +96,19 @@ export function UrgeScreen(): ReactElement {
   }
 
   const resistedButton = (
-    <Button label="Did not reach out" onPress={() => finishUrge('resisted')} />
+    <Button
+      {...buttonProps}
+      label="Did not reach out"
+      onPress={() => finishUrge('resisted')}
+    />
   );
   const reachedOutButton = (
-    <Button variant="outline" label="Reached out" onPress={finishReachedOut} />
+    <Button
+      {...buttonProps}
+      variant="outline"
+      label="Reached out"
+      onPress={finishReachedOut}
+    />
   );
   return (
     <>

@@ -30,7 +30,8 @@ type ExerciseChooserScreenProps = StaticScreenProps<
   | undefined
 >;
 
-const THUMBNAIL_SIZE = 124;
+const THUMBNAIL_SIZE = 116;
+const THUMBNAIL_ROUND_INDEX = 1;
 /** For each figure, the round position that shows it best when still. */
 const THUMBNAIL_POSITIONS: Record<ExerciseId, number> = {
   counting: 1.1,
@@ -91,7 +92,7 @@ function ExerciseCard({
         <ExerciseFigure
           exerciseId={exerciseId}
           size={THUMBNAIL_SIZE}
-          roundIndex={2}
+          roundIndex={THUMBNAIL_ROUND_INDEX}
           roundPosition={roundPosition}
         />
       </Thumbnail>

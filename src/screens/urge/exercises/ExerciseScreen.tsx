@@ -43,6 +43,7 @@ export function ExerciseScreen({
 }: ExerciseScreenProps): ReactElement {
   const navigation = useNavigation();
   const { width, height } = useSafeAreaFrame();
+  // Large text takes height from the figure, so that the phase label stays in view.
   const heightFraction = useIsLargeText() ? 0.25 : 0.38;
   const exercise = EXERCISES[exerciseId];
   const { title, instruction, caution, roundName, roundCount } = exercise;

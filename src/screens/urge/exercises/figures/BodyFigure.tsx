@@ -36,7 +36,7 @@ const OUTLINE_PATH = createClosedCurve([
 const MUSCLE_GROUPS = [
   { cx: 70, cy: 25, rx: 30, ry: 34, degrees: 0 }, // hands
   { cx: 53, cy: -32, rx: 22, ry: 62, degrees: -17 }, // arms
-  { cx: 28, cy: -86, rx: 36, ry: 26, degrees: 15 }, // shoulders
+  { cx: 32, cy: -88, rx: 34, ry: 19, degrees: 28 }, // shoulders
   { cx: 0, cy: -130, rx: 40, ry: 38, degrees: 0 }, // face
   { cx: 0, cy: -14, rx: 40, ry: 40, degrees: 0 }, // stomach
   { cx: 19, cy: 88, rx: 28, ry: 72, degrees: 0 }, // legs
