@@ -2,7 +2,7 @@ import { showToast } from '../components/Toast';
 import { getDialString } from '../domain/dialString';
 import { useServices } from '../services/Services';
 
-/** Each `phoneNumber` is as printed or typed. A failure shows a toast, so offer copyNumber beside the others. */
+/** Each `phoneNumber` is in ASCII, with any grouping. A failure shows a toast, so offer copyNumber beside the others. */
 interface PhoneActions {
   /** Resolves to whether the dialer opened. */
   callNumber(phoneNumber: string): Promise<boolean>;

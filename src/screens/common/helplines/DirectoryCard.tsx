@@ -2,11 +2,10 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Stack } from '../../../components/Stack';
-import { ThemedText } from '../../../components/ThemedText';
 import { showToast } from '../../../components/Toast';
 import type { HelplineDirectory } from '../../../content/helplines';
 import { useServices } from '../../../services/Services';
+import { ServiceSummary } from './ServiceSummary';
 
 export function DirectoryCard({
   directory: { name, url, audience },
@@ -26,15 +25,11 @@ export function DirectoryCard({
 
   return (
     <Card>
-      <Stack gap="xs">
-        <ThemedText role="heading" variant="label">
-          {name}
-        </ThemedText>
-        <ThemedText variant="caption">{audience}</ThemedText>
-        <ThemedText variant="caption" color="secondaryText">
-          Can show in your browser's history
-        </ThemedText>
-      </Stack>
+      <ServiceSummary
+        name={name}
+        audience={audience}
+        note="Can show in your browser's history"
+      />
       <Button
         role="link"
         variant="tonal"

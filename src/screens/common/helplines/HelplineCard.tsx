@@ -2,11 +2,10 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { Card } from '../../../components/Card';
-import { Stack } from '../../../components/Stack';
-import { ThemedText } from '../../../components/ThemedText';
 import type { Helpline } from '../../../content/helplines';
 import { usePhoneActions } from '../../../hooks/usePhoneActions';
 import { NumberRow } from './NumberRow';
+import { ServiceSummary } from './ServiceSummary';
 
 interface HelplineCardProps {
   helpline: Helpline;
@@ -20,15 +19,11 @@ export function HelplineCard({
   const { callNumber, textNumber } = usePhoneActions();
   return (
     <Card>
-      <Stack gap="xs">
-        <ThemedText role="heading" variant="label">
-          {name}
-        </ThemedText>
-        <ThemedText variant="caption">{audience}</ThemedText>
-        <ThemedText variant="caption" color="secondaryText">
-          {hours} · {cost}
-        </ThemedText>
-      </Stack>
+      <ServiceSummary
+        name={name}
+        audience={audience}
+        note={`${hours} · ${cost}`}
+      />
       {dial !== null && (
         <NumberRow
           label={`Call ${dial}`}

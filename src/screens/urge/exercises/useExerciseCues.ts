@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useAnnouncement } from '../../../components/hooks/useAnnouncement';
 import { useAppLock } from '../../../hooks/useAppLock';
+import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import type { PausableTimer } from '../../../hooks/usePausableTimer';
 import { useServices } from '../../../services/Services';
 import { useAppStore } from '../../../store/hooks';
@@ -17,14 +18,7 @@ export function useExerciseCues(
   const store = useAppStore();
   const { isLocked } = useAppLock();
   useAnnouncement(status === 'idle' || isLocked ? undefined : label);
-
-  useEffect(() => {
-    if (status !== 'running') {
-      return undefined;
-    }
-    deviceControls.setKeepAwake(true);
-    return () => deviceControls.setKeepAwake(false);
-  }, [deviceControls, status]);
+  useKeepAwake(status === 'running');
 
   useEffect(() => {
     const hasCue = status === 'running' || status === 'finished';
