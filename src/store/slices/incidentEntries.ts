@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Collection, IncidentEntry } from '../../domain/records';
+import { removeRecord, setRecord } from '../collections';
 
 const initialState: Collection<IncidentEntry> = {};
 
@@ -8,10 +9,10 @@ export const incidentEntriesSlice = createSlice({
   initialState,
   reducers: {
     incidentEntrySaved(state, { payload }: PayloadAction<IncidentEntry>) {
-      state[payload.id] = payload;
+      return setRecord(state, payload.id, payload);
     },
     incidentEntryDeleted(state, { payload: id }: PayloadAction<string>) {
-      delete state[id];
+      return removeRecord(state, id);
     },
   },
 });

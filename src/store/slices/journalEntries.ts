@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Collection, JournalEntry } from '../../domain/records';
+import { removeRecord, setRecord } from '../collections';
 
 const initialState: Collection<JournalEntry> = {};
 
@@ -8,10 +9,10 @@ export const journalEntriesSlice = createSlice({
   initialState,
   reducers: {
     journalEntrySaved(state, { payload }: PayloadAction<JournalEntry>) {
-      state[payload.id] = payload;
+      return setRecord(state, payload.id, payload);
     },
     journalEntryDeleted(state, { payload: id }: PayloadAction<string>) {
-      delete state[id];
+      return removeRecord(state, id);
     },
   },
 });

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Collection, NightCheck } from '../../domain/records';
+import { setRecord } from '../collections';
 
 const initialState: Collection<NightCheck> = {};
 
@@ -8,7 +9,7 @@ export const nightChecksSlice = createSlice({
   initialState,
   reducers: {
     nightCheckSaved(state, { payload }: PayloadAction<NightCheck>) {
-      state[payload.nightDate] = payload;
+      return setRecord(state, payload.nightDate, payload);
     },
   },
 });

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Collection, Trigger } from '../../domain/records';
+import { removeRecord, setRecord } from '../collections';
 
 const initialState: Collection<Trigger> = {};
 
@@ -8,10 +9,10 @@ export const triggersSlice = createSlice({
   initialState,
   reducers: {
     triggerSaved(state, { payload }: PayloadAction<Trigger>) {
-      state[payload.id] = payload;
+      return setRecord(state, payload.id, payload);
     },
     triggerDeleted(state, { payload: id }: PayloadAction<string>) {
-      delete state[id];
+      return removeRecord(state, id);
     },
   },
 });

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Collection, UrgeLog } from '../../domain/records';
+import { copyCollection, removeRecord, setRecord } from '../collections';
 import { contactUndone } from '../events';
 
 const initialState: Collection<UrgeLog> = {};
@@ -9,21 +10,23 @@ export const urgeLogsSlice = createSlice({
   initialState,
   reducers: {
     urgeLogSaved(state, { payload }: PayloadAction<UrgeLog>) {
-      state[payload.id] = payload;
+      return setRecord(state, payload.id, payload);
     },
     urgeLogDeleted(state, { payload: id }: PayloadAction<string>) {
-      delete state[id];
+      return removeRecord(state, id);
     },
   },
   extraReducers: builder => {
     builder.addCase(
       contactUndone,
       (state, { payload: { removedRunId, reopenedRunId } }) => {
-        for (const urgeLog of Object.values(state)) {
+        const urgeLogs = copyCollection(state);
+        for (const urgeLog of Object.values(urgeLogs)) {
           if (urgeLog.runId === removedRunId) {
-            urgeLog.runId = reopenedRunId;
+            urgeLogs[urgeLog.id] = { ...urgeLog, runId: reopenedRunId };
           }
         }
+        return Object.freeze(urgeLogs);
       },
     );
   },
