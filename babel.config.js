@@ -1,3 +1,13 @@
-module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-};
+module.exports = api => ({
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Metro transforms imports itself (see metro.config.js); Jest needs Babel to.
+      {
+        disableImportExportTransform: api.caller(
+          caller => caller?.name === 'metro',
+        ),
+      },
+    ],
+  ],
+});
