@@ -39,7 +39,7 @@ export function createDeviceServices(): Services {
     dialer: phoneDialer,
     lifecycle: appLifecycle,
     locale: deviceLocale,
-    notifier: createNotifeeNotifier(),
+    notifier: createNotifeeNotifier(appLifecycle),
     passcodeStore: keychainPasscodeStore,
     storage: createAsyncStorage(DATABASE_NAME),
     urlOpener: { openUrl: url => Linking.openURL(url) },

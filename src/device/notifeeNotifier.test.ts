@@ -9,6 +9,7 @@ import notifee, {
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
+import { createFakeLifecycle } from '../../dev/standIns/fakeLifecycle';
 import type { NotificationRoute, Notifier } from '../services/Notifier';
 import { createNotifeeNotifier } from './notifeeNotifier';
 
@@ -44,30 +45,16 @@ function setSettings(
 }
 
 /** Schedules a reminder and returns what Notifee received. */
-async function scheduleReminder(
-  route: NotificationRoute,
-  fireAt: Date = FIRE_AT,
-) {
-  await notifier.schedule('reminder', fireAt, 'Title', 'Body', route);
+async function scheduleReminder(route: NotificationRoute) {
+  await notifier.schedule('reminder', FIRE_AT, 'Title', 'Body', route);
   const [notification, trigger] =
     mockNotifee.createTriggerNotification.mock.lastCall!;
   return { notification, trigger };
 }
 
-async function emitEvent(
-  source: 'onForegroundEvent' | 'onBackgroundEvent',
-  notification: Notification,
-  type: EventType = EventType.PRESS,
-): Promise<void> {
-  const [observer] = mockNotifee[source].mock.lastCall!;
-  await observer({ type, detail: { notification } });
-}
-
-function setInitialNotification(notification: Notification): void {
-  mockNotifee.getInitialNotification.mockResolvedValue({
-    notification,
-    pressAction: { id: 'default' },
-  });
+async function pressNotification(notification: Notification): Promise<void> {
+  const [observer] = mockNotifee.onForegroundEvent.mock.lastCall!;
+  await observer({ type: EventType.PRESS, detail: { notification } });
 }
 
 /** Subscribes and returns the array that collects the routes. */
@@ -85,7 +72,7 @@ beforeEach(() => {
   setPlatform('android');
   setSettings(AUTHORIZED);
   mockNotifee.getInitialNotification.mockResolvedValue(null);
-  notifier = createNotifeeNotifier();
+  notifier = createNotifeeNotifier(createFakeLifecycle());
 });
 
 describe('schedule', () => {
@@ -215,72 +202,18 @@ describe('settings', () => {
 });
 
 describe('presses', () => {
-  it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
-    'delivers the route of a press from %s',
-    async source => {
-      const { notification } = await scheduleReminder(MILESTONE_ROUTE);
-      const routes = await collectRoutes();
-
-      await emitEvent(source, notification);
-
-      expect(routes).toEqual([MILESTONE_ROUTE]);
-    },
-  );
-
-  it('delivers the press that launched the app', async () => {
-    setInitialNotification((await scheduleReminder(NIGHT_ROUTE)).notification);
-
-    expect(await collectRoutes()).toEqual([NIGHT_ROUTE]);
-  });
-
-  it('delivers a press from before the subscription', async () => {
-    const { notification } = await scheduleReminder(NIGHT_ROUTE);
-    await emitEvent('onBackgroundEvent', notification);
-
-    expect(await collectRoutes()).toEqual([NIGHT_ROUTE]);
-  });
-
-  it('delivers a press once when it is an event and the initial notification', async () => {
-    const { notification } = await scheduleReminder(NIGHT_ROUTE);
-    setInitialNotification(notification);
-    await emitEvent('onBackgroundEvent', notification);
-
-    expect(await collectRoutes()).toEqual([NIGHT_ROUTE]);
-  });
-
-  it('does not repeat the initial notification for a second subscription', async () => {
-    setInitialNotification((await scheduleReminder(NIGHT_ROUTE)).notification);
-    await collectRoutes();
-
-    expect(await collectRoutes()).toEqual([]);
-  });
-
-  it('delivers the press of an id that was scheduled again', async () => {
-    const first = await scheduleReminder(MILESTONE_ROUTE);
-    const second = await scheduleReminder(
-      MILESTONE_ROUTE,
-      new Date('2027-02-01T09:00Z'),
-    );
+  it('delivers the route that was scheduled', async () => {
+    const { notification } = await scheduleReminder(MILESTONE_ROUTE);
     const routes = await collectRoutes();
 
-    await emitEvent('onForegroundEvent', first.notification);
-    await emitEvent('onForegroundEvent', second.notification);
+    await pressNotification(notification);
 
-    expect(routes).toHaveLength(2);
-  });
-
-  it('ignores a delivery', async () => {
-    const { notification } = await scheduleReminder(NIGHT_ROUTE);
-    const routes = await collectRoutes();
-
-    await emitEvent('onForegroundEvent', notification, EventType.DELIVERED);
-
-    expect(routes).toEqual([]);
+    expect(routes).toEqual([MILESTONE_ROUTE]);
   });
 
   it('discards a buffered press on cancelAll', async () => {
     const { notification } = await scheduleReminder(NIGHT_ROUTE);
-    await emitEvent('onBackgroundEvent', notification);
+    await pressNotification(notification);
 
     await notifier.cancelAll();
 

@@ -4,21 +4,20 @@ import notifee, {
   AndroidImportance,
   AndroidNotificationSetting,
   AuthorizationStatus,
-  EventType,
   TriggerType,
   type AndroidChannel,
-  type Event,
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
+import type { AppLifecycle } from '../services/AppLifecycle';
 import type {
   ExactTimingStatus,
   NotificationPermission,
   NotificationRoute,
   Notifier,
 } from '../services/Notifier';
-import { createEventBuffer } from '../utils/createEventBuffer';
+import { createPressSource, encodePressData } from './notifeePresses';
 
 /** Android 12, from which exact alarms need a permission. */
 const EXACT_ALARM_PERMISSION_API_LEVEL = 31;
@@ -93,28 +92,8 @@ function getPresentation({
 }
 
 /** Call this while the bundle loads: Notifee needs the background handler before a headless task runs. */
-export function createNotifeeNotifier(): Notifier {
-  const pressBuffer = createEventBuffer<NotificationRoute>();
-  // One press can arrive as an event and, repeatedly, as the initial notification.
-  const handledPressKeys = new Set<string>();
-
-  function handlePress({ id, data }: Notification = {}): void {
-    // A later run reuses the milestone ids, so the key includes the time.
-    const pressKey = `${id}/${data?.fireAt}`;
-    if (typeof data?.route === 'string' && !handledPressKeys.has(pressKey)) {
-      handledPressKeys.add(pressKey);
-      pressBuffer.emit(JSON.parse(data.route));
-    }
-  }
-
-  async function handleEvent({ type, detail }: Event): Promise<void> {
-    if (type === EventType.PRESS) {
-      handlePress(detail.notification);
-    }
-  }
-
-  notifee.onForegroundEvent(handleEvent);
-  notifee.onBackgroundEvent(handleEvent);
+export function createNotifeeNotifier(lifecycle: AppLifecycle): Notifier {
+  const pressSource = createPressSource(lifecycle);
 
   return {
     async schedule(id, fireAt, title, body, route) {
@@ -123,10 +102,7 @@ export function createNotifeeNotifier(): Notifier {
         return;
       }
       const channel = CHANNELS[route.name];
-      const data = {
-        route: JSON.stringify(route),
-        fireAt: fireAt.toISOString(),
-      };
+      const data = encodePressData(route, fireAt);
       await notifee.createChannel(channel);
       await notifee.createTriggerNotification(
         { id, title, body, data, ...getPresentation(channel) },
@@ -139,7 +115,7 @@ export function createNotifeeNotifier(): Notifier {
     },
     cancel: id => notifee.cancelNotification(id),
     cancelAll() {
-      pressBuffer.clear();
+      pressSource.clear();
       return notifee.cancelAllNotifications();
     },
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
@@ -156,14 +132,6 @@ export function createNotifeeNotifier(): Notifier {
     getExactTimingStatus: () =>
       notifee.getNotificationSettings().then(getExactTimingStatus),
     openExactTimingSettings: () => notifee.openAlarmPermissionSettings(),
-    subscribeToPress(listener) {
-      // Not read at creation: on Android a delivery starts the runtime long before a press opens the activity.
-      notifee.getInitialNotification().then(
-        initial => handlePress(initial?.notification),
-        // The app then opens on Home.
-        () => undefined,
-      );
-      return pressBuffer.subscribe(listener);
-    },
+    subscribeToPress: pressSource.subscribe,
   };
 }
