@@ -1,16 +1,8 @@
-import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
-import { checkAndroidPermissions } from './checkAndroidPermissions.mjs';
 import { checkAndroidProject } from './checkAndroidProject.mjs';
 import { checkAutolinking } from './checkAutolinking.mjs';
-import { checkBackupRules } from './checkBackupRules.mjs';
-import { checkIosPrivacy } from './checkIosPrivacy.mjs';
 import { checkSyntax } from './checkSyntax.mjs';
 import { checkTurboModules } from './checkTurboModules.mjs';
-import { checkUrlQueries } from './checkUrlQueries.mjs';
 import { checkXcodeProject } from './checkXcodeProject.mjs';
-import { collectProblems } from './collectProblems.mjs';
 import {
   ANDROID_MAIN,
   ANDROID_MANIFEST,
@@ -18,57 +10,24 @@ import {
   IOS_DIRECTORY,
   KOTLIN_DIRECTORY,
 } from './project.mjs';
+import {
+  createProjectCopy,
+  expectProblem,
+  removeFile,
+  removeProjectCopy,
+  replaceText,
+  runCheck,
+  writeFile,
+} from './projectCopy';
 
-const COPIED_PATHS = [
-  'android/app/build.gradle',
-  'android/app/src',
-  'assets',
-  IOS_DIRECTORY,
-  'ios/Morrow.xcodeproj',
-  'ios/Podfile',
-  'package.json',
-  'specs',
-];
-const RELEASE_MANIFEST = 'android/app/src/release/AndroidManifest.xml';
-const PRIVACY_MANIFEST = `${IOS_DIRECTORY}/PrivacyInfo.xcprivacy`;
 const XCODE_PROJECT = 'ios/Morrow.xcodeproj/project.pbxproj';
-
-// Each test breaks a copy of the real project in one way.
-let rootDirectory;
 
 beforeEach(() => {
   jest.useRealTimers();
-  rootDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'morrow-native-'));
-  for (const copiedPath of COPIED_PATHS) {
-    fs.cpSync(copiedPath, resolvePath(copiedPath), { recursive: true });
-  }
-  fs.symlinkSync(path.resolve('node_modules'), resolvePath('node_modules'));
+  createProjectCopy();
 });
 
-afterEach(() => fs.rmSync(rootDirectory, { recursive: true }));
-
-function resolvePath(filePath) {
-  return path.join(rootDirectory, filePath);
-}
-
-function writeFile(filePath, text) {
-  fs.writeFileSync(resolvePath(filePath), text);
-}
-
-function replaceText(filePath, pattern, replacement) {
-  const text = fs.readFileSync(resolvePath(filePath), 'utf8');
-  writeFile(filePath, text.replace(pattern, replacement));
-}
-
-function removeFile(filePath) {
-  fs.rmSync(resolvePath(filePath));
-}
-
-async function expectProblem(check, expectedText) {
-  expect(await collectProblems(check, rootDirectory)).toContainEqual(
-    expect.stringContaining(expectedText),
-  );
-}
+afterEach(removeProjectCopy);
 
 describe('checkSyntax', () => {
   it.each([
@@ -179,7 +138,7 @@ describe('checkTurboModules', () => {
   it('reports a changed method on both platforms', async () => {
     replaceText(SPEC, 'playHapticCue()', 'playHapticCue(strength: number)');
 
-    expect(await collectProblems(checkTurboModules, rootDirectory)).toEqual([
+    expect(await runCheck(checkTurboModules)).toEqual([
       `${KOTLIN_DIRECTORY}/DeviceControlsModule.kt does not implement playHapticCue/1`,
       `${IOS_DIRECTORY}/RCTDeviceControls.mm does not implement playHapticCue:`,
     ]);
@@ -209,110 +168,8 @@ describe('checkAutolinking', () => {
       "module.exports = { dependencies: { 'react-native-svg': { platforms: { ios: null } } } };",
     );
 
-    expect(await collectProblems(checkAutolinking, rootDirectory)).toEqual([
+    expect(await runCheck(checkAutolinking)).toEqual([
       'react-native-svg is not autolinked on ios',
     ]);
-  });
-});
-
-describe('checkBackupRules', () => {
-  it('reports allowBackup="true"', async () => {
-    replaceText(ANDROID_MANIFEST, 'allowBackup="false"', 'allowBackup="true"');
-
-    await expectProblem(checkBackupRules, 'android:allowBackup is "true"');
-  });
-
-  it('reports a domain that device transfer would copy', async () => {
-    replaceText(
-      `${ANDROID_MAIN}/res/xml/data_extraction_rules.xml`,
-      /(<device-transfer>.*?)<exclude domain="database".*?>/s,
-      '$1',
-    );
-
-    await expectProblem(
-      checkBackupRules,
-      '<device-transfer> does not exclude domain "database"',
-    );
-  });
-
-  it('reports an iOS launch that skips the exclusion', async () => {
-    replaceText(
-      `${IOS_DIRECTORY}/AppDelegate.swift`,
-      'excludeStorageFromBackup()',
-      '// excludeStorageFromBackup()',
-    );
-
-    await expectProblem(checkBackupRules, 'does not set isExcludedFromBackup');
-  });
-});
-
-describe('checkAndroidPermissions', () => {
-  it.each([
-    ['INTERNET', 'a Maven library'],
-    ['USE_BIOMETRIC', "a library's source manifest"],
-    ['ACCESS_NOTIFICATION_POLICY', "a library's archive"],
-  ])('reports %s from %s unless the release removes it', async name => {
-    replaceText(RELEASE_MANIFEST, new RegExp(`.*permission.${name}.*`), '');
-
-    await expectProblem(
-      checkAndroidPermissions,
-      `hold android.permission.${name}`,
-    );
-  });
-
-  it('reports an unexpected permission in the main manifest', async () => {
-    replaceText(ANDROID_MANIFEST, 'SCHEDULE_EXACT_ALARM', 'USE_EXACT_ALARM');
-
-    await expectProblem(
-      checkAndroidPermissions,
-      'hold android.permission.USE_EXACT',
-    );
-  });
-
-  it('reports the removal of a permission that the app needs', async () => {
-    replaceText(RELEASE_MANIFEST, 'USE_FINGERPRINT', 'POST_NOTIFICATIONS');
-
-    await expectProblem(
-      checkAndroidPermissions,
-      'lack android.permission.POST_',
-    );
-  });
-});
-
-describe('checkIosPrivacy', () => {
-  it('reports a usage description', async () => {
-    replaceText(
-      INFO_PLIST,
-      '<dict>',
-      '<dict><key>NSCameraUsageDescription</key><string>Photos</string>',
-    );
-
-    await expectProblem(checkIosPrivacy, 'sets NSCameraUsageDescription');
-  });
-
-  it('reports tracking', async () => {
-    replaceText(PRIVACY_MANIFEST, '<false/>', '<true/>');
-
-    await expectProblem(checkIosPrivacy, 'declares tracking');
-  });
-
-  it("reports a library's reason that the manifest omits", async () => {
-    replaceText(PRIVACY_MANIFEST, '<string>85F4.1</string>', '');
-
-    await expectProblem(checkIosPrivacy, 'DiskSpace 85F4.1');
-  });
-});
-
-describe('checkUrlQueries', () => {
-  it('reports a scheme that Android cannot query', async () => {
-    replaceText(ANDROID_MANIFEST, '<data android:scheme="sms" />', '');
-
-    await expectProblem(checkUrlQueries, '<queries> lacks scheme "sms"');
-  });
-
-  it('reports a scheme that iOS cannot query', async () => {
-    replaceText(INFO_PLIST, '<string>tel</string>', '');
-
-    await expectProblem(checkUrlQueries, 'QueriesSchemes lacks scheme "tel"');
   });
 });
