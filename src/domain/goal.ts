@@ -1,3 +1,5 @@
+import { convertToAsciiDigits } from './digits';
+
 export const MAX_GOAL_DAYS = 3650;
 export const GOAL_PRESETS = [14, 30, 60, 90] as const;
 
@@ -6,20 +8,7 @@ export interface GoalValues {
   customGoal: string;
 }
 
-/** The code points of zero in the Arabic-Indic, Persian, Devanagari and full-width digits of number pads. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0xff10];
 const DAY_COUNT_PATTERN = /^(\d+|[1-9][,.'’\s]\d{3})(\s?days?)?$/i;
-
-function convertToAsciiDigits(text: string): string {
-  return [...text]
-    .map(character => {
-      const digits = ZERO_CODE_POINTS.map(
-        zero => character.charCodeAt(0) - zero,
-      );
-      return digits.find(digit => digit >= 0 && digit <= 9) ?? character;
-    })
-    .join('');
-}
 
 /** Parses a typed goal, such as "45", "1,000" or "45 days". Returns undefined outside 1 to MAX_GOAL_DAYS. */
 export function parseGoalDays(text: string): number | undefined {

@@ -1,13 +1,10 @@
 import { getDialString } from './dialString';
+import { convertToAsciiDigits } from './digits';
 
 const MIN_DIGIT_COUNT = 6;
 /** The limit of ITU-T E.164. */
 const MAX_DIGIT_COUNT = 15;
 
-/** Arabic-Indic, Persian, Devanagari, Bengali and Thai. NFKC converts full-width digits. */
-const NON_ASCII_DIGIT_PATTERN =
-  /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]/g;
-const ZERO_CODE_POINTS = [0x0e50, 0x09e6, 0x0966, 0x06f0, 0x0660];
 /** A number copied from a contacts app carries directional marks. */
 const INVISIBLE_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const DASH_PATTERN = /[\u2010-\u2015\u2212]/g;
@@ -33,12 +30,6 @@ const SERVICE_NUMBER_PATTERN = /^(?:000|101|111|112|911|988|999)$/;
 const SERVICE_CONTEXT_PATTERN =
   /^\d+$|\b(?:police|emergency|ambulance|crisis|lifeline|call|dial)\b/i;
 
-function convertDigit(digit: string): string {
-  const codePoint = digit.charCodeAt(0);
-  const [zero] = ZERO_CODE_POINTS.filter(candidate => candidate <= codePoint);
-  return String(codePoint - zero);
-}
-
 function convertLetters(vanityNumber: string): string {
   return vanityNumber.replace(
     /[A-Z]/gi,
@@ -47,11 +38,10 @@ function convertLetters(vanityNumber: string): string {
 }
 
 function normalizeText(text: string): string {
-  return text
+  return convertToAsciiDigits(text)
     .normalize('NFKC')
     .replace(INVISIBLE_PATTERN, '')
     .replace(DASH_PATTERN, '-')
-    .replace(NON_ASCII_DIGIT_PATTERN, convertDigit)
     .replace(/\s+/g, ' ')
     .trim();
 }

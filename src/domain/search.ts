@@ -1,3 +1,5 @@
+import { ASCII_DIGITS } from './digits';
+
 /** Accents, Hebrew and Arabic vowel marks, zero-width characters and variation selectors. */
 const IGNORED_PATTERN =
   /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f\u200b-\u200f\u2060\ufe0e\ufe0f]+/g;
@@ -7,7 +9,7 @@ const REPLACEMENTS: Record<string, string> = {
   ...mapCharacters('‘’‚ʼ`', () => "'"),
   ...mapCharacters('“”„«»', () => '"'),
   ...mapCharacters('‐–—', () => '-'),
-  ...mapCharacters('٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹', index => String(index % 10)),
+  ...ASCII_DIGITS,
   ...mapCharacters('øłđıς', index => 'oldiσ'[index]),
   ß: 'ss',
   æ: 'ae',

@@ -5,8 +5,9 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { useLatestCallback } from '../components/hooks/useLatestCallback';
 import { Icon } from '../components/Icon';
 import { ThemedText } from '../components/ThemedText';
 import { Touchable } from '../components/Touchable';
@@ -20,34 +21,50 @@ const TAB_ICONS: Record<string, LucideIcon> = {
   Settings,
 };
 
+interface TabButtonProps {
+  name: string;
+  isSelected: boolean;
+  onSelect(name: string): void;
+}
+
+const TabButton = memo(function RenderTabButton({
+  name,
+  isSelected,
+  onSelect,
+}: TabButtonProps): ReactElement {
+  const color = isSelected ? 'primaryText' : 'secondaryText';
+  return (
+    <Tab role="tab" aria-selected={isSelected} onPress={() => onSelect(name)}>
+      <Icon icon={TAB_ICONS[name]} color={color} size={24} />
+      <ThemedText
+        variant="micro"
+        weight={isSelected ? 'semibold' : 'regular'}
+        color={color}
+      >
+        {name}
+      </ThemedText>
+    </Tab>
+  );
+});
+
 export function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  const selectTab = useLatestCallback((name: string) =>
+    navigation.navigate(name),
+  );
   return (
     <Bar role="tablist" style={{ paddingBottom: insets.bottom }}>
-      {state.routes.map(({ key, name }, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'primaryText' : 'secondaryText';
-        return (
-          <Tab
-            key={key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-          >
-            <Icon icon={TAB_ICONS[name]} color={color} size={24} />
-            <ThemedText
-              variant="micro"
-              weight={isSelected ? 'semibold' : 'regular'}
-              color={color}
-            >
-              {name}
-            </ThemedText>
-          </Tab>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          name={name}
+          isSelected={index === state.index}
+          onSelect={selectTab}
+        />
+      ))}
     </Bar>
   );
 }

@@ -129,10 +129,10 @@ describe('writing', () => {
     services.storage.isWriteFailing = true;
     const setMany = jest.spyOn(services.storage, 'setMany');
 
-    await store.dispatch(saveDraft('journal/new', { body: 'Unsaved' }));
+    await store.dispatch(saveDraft('journalEntries/new', { body: 'Unsaved' }));
     await jest.advanceTimersByTimeAsync(5000);
 
-    expect(store.getState().drafts['journal/new'].values).toEqual({
+    expect(store.getState().drafts['journalEntries/new'].values).toEqual({
       body: 'Unsaved',
     });
     expect(setMany).toHaveBeenCalledTimes(1);

@@ -1,5 +1,5 @@
-import { SESSIONS } from '../../content/sessions';
-import { RootStack } from '../rootStack';
+import { SESSIONS } from '../content/sessions';
+import { RootStack } from './rootStack';
 
 const linkedScreens = SESSIONS.flatMap(({ steps }) => steps)
   .flatMap(({ links = [] }) => links)

@@ -1,3 +1,0 @@
-import { HelplinesScreen } from '../../screens/common/helplines/HelplinesScreen';
-
-export const helplineScreens = { Helplines: HelplinesScreen };

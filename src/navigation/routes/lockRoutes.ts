@@ -1,3 +1,0 @@
-import { AppLockScreen } from '../../screens/lock/AppLockScreen';
-
-export const lockScreens = { AppLock: AppLockScreen };

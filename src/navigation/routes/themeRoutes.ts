@@ -1,3 +1,0 @@
-import { ThemesScreen } from '../../screens/settings/themes/ThemesScreen';
-
-export const themeScreens = { Themes: ThemesScreen };
