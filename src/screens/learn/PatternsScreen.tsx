@@ -42,7 +42,7 @@ export function PatternsScreen(): ReactElement {
         You may recognize some of these, or none. They describe behavior and
         diagnose no one. Stop reading whenever you like.
       </ThemedText>
-      <EmergencyBanner message="Physical violence or threats call for help now. The time after leaving can be the most dangerous." />
+      <EmergencyBanner message="If they have hurt or threatened you, get help now. The time after leaving can be the most dangerous." />
       <RowGroup>
         {PATTERNS.map(({ id, title, summary }) => (
           <Row

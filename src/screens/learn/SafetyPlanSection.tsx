@@ -26,7 +26,7 @@ export const SECTIONS: Record<
   places: {
     title: 'Safe places',
     icon: MapPin,
-    hint: 'Where you could go, by day and at night, and how you would get there.',
+    hint: "Where you could go, by day and at night, and how you would get there. Include one place they wouldn't think to look.",
   },
   items: {
     title: 'Items to pack',
