@@ -8,7 +8,7 @@ import {
   type StateOptions,
 } from '../../dev/sampleData/builders';
 import { MINUTE_MS, DAY_MS } from '../../src/domain/time';
-import { press, renderApp, setLifecycleState } from '../renderApp';
+import { jumpToTime, press, renderApp, setLifecycleState } from '../renderApp';
 
 interface LimitCase {
   name: string;
@@ -92,6 +92,14 @@ describe.each(LIMIT_CASES)(
       await openList(listButton, createSlices(OVER_LIMIT_DAYS));
 
       expect(screen.queryByText(itemText)).toBeNull();
+      expect(screen.getByText(hiddenText)).toBeOnTheScreen();
+    });
+
+    it('is hidden when it turns 30 days old with the list open', async () => {
+      await openList(listButton, createSlices(WITHIN_LIMIT_DAYS));
+
+      await jumpToTime(new Date(Date.now() + 2 * MINUTE_MS));
+
       expect(screen.getByText(hiddenText)).toBeOnTheScreen();
     });
 

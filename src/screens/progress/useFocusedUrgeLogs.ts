@@ -1,14 +1,31 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import type { UrgeLog } from '../../domain/records';
-import { useAppSelector } from '../../store/hooks';
+import { useAppStore } from '../../store/hooks';
+import { selectUnsortedUrgeLogs } from '../../store/selectors/urgeInsights';
 
-/** Returns all urges, unsorted. The result is frozen while the screen is not focused, so saves elsewhere recompute nothing. */
+/**
+ * Returns all urges, unsorted. It reads the store only while the screen is focused, so a save
+ * elsewhere recomputes nothing, and a focus change renders only if the urges changed.
+ */
 export function useFocusedUrgeLogs(): UrgeLog[] {
-  const isFocused = useIsFocused();
-  const urgeLogs = useAppSelector(
-    state => state.urgeLogs,
-    (previous, next) => previous === next || !isFocused,
+  const store = useAppStore();
+  const [urgeLogs, setUrgeLogs] = useState(() =>
+    selectUnsortedUrgeLogs(store.getState()),
   );
-  return useMemo(() => Object.values(urgeLogs), [urgeLogs]);
+
+  useFocusEffect(
+    useCallback(() => {
+      function readUrgeLogs(): void {
+        const storedUrgeLogs = selectUnsortedUrgeLogs(store.getState());
+        if (storedUrgeLogs !== urgeLogs) {
+          setUrgeLogs(storedUrgeLogs);
+        }
+      }
+      readUrgeLogs();
+      return store.subscribe(readUrgeLogs);
+    }, [store, urgeLogs]),
+  );
+
+  return urgeLogs;
 }
