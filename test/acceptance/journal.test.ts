@@ -1,44 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  createProEntitlement,
-  createState,
-} from '../../dev/sampleData/builders';
+import { createState } from '../../dev/sampleData/builders';
 import type { TestServices } from '../createTestServices';
-import {
-  advanceTime,
-  press,
-  relaunchApp,
-  renderApp,
-  typeText,
-} from '../renderApp';
-import {
-  createJournalEntries,
-  openWriteScreen,
-  renderWriteScreen,
-} from '../writing';
-
-function renderJournal(
-  entryCount: number,
-  getBody?: (index: number) => string,
-): Promise<TestServices> {
-  return renderWriteScreen(
-    'Journal',
-    createState({
-      entitlement: createProEntitlement(),
-      journalEntries: createJournalEntries(entryCount, getBody),
-    }),
-  );
-}
-
-async function readBodies(services: TestServices): Promise<string[]> {
-  const { journalEntries } = await services.readStoredState();
-  return Object.values(journalEntries).map(entry => entry.body);
-}
-
-async function search(query: string): Promise<void> {
-  await typeText('Search', query);
-  await advanceTime(1000);
-}
+import { readJournalBodies, renderJournal } from '../journal';
+import { press, relaunchApp, renderApp, typeText } from '../renderApp';
+import { createJournalEntries, openWriteScreen } from '../writing';
 
 describe('writing a journal entry', () => {
   it('shows a saved entry in the list', async () => {
@@ -60,7 +25,7 @@ describe('writing a journal entry', () => {
 
     await press('Save');
 
-    expect(await readBodies(services)).toEqual([
+    expect(await readJournalBodies(services)).toEqual([
       '“Café” 🙂 <b>שלום</b>\n\nline two',
     ]);
   });
@@ -73,7 +38,7 @@ describe('writing a journal entry', () => {
     await press('Save');
 
     expect(screen.getByText('Write a few words first.')).toBeOnTheScreen();
-    expect(await readBodies(services)).toEqual([]);
+    expect(await readJournalBodies(services)).toEqual([]);
   });
 
   it('keeps text over the limit in the field, with a message', async () => {
@@ -89,7 +54,7 @@ describe('writing a journal entry', () => {
     expect(
       screen.getByText('That is 1 character over the limit of 5,000.'),
     ).toBeOnTheScreen();
-    expect(await readBodies(services)).toEqual([]);
+    expect(await readJournalBodies(services)).toEqual([]);
   });
 
   it('starts the text with a chosen prompt', async () => {
@@ -111,7 +76,7 @@ describe('writing a journal entry', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     await press('Save');
 
-    expect(await readBodies(services)).toEqual(['Once']);
+    expect(await readJournalBodies(services)).toEqual(['Once']);
     expect(screen.getByLabelText('Search')).toBeOnTheScreen();
   });
 
@@ -173,7 +138,7 @@ describe('a failed save', () => {
 
     await press('Save');
 
-    expect(await readBodies(services)).toEqual(['Edited']);
+    expect(await readJournalBodies(services)).toEqual(['Edited']);
   });
 });
 
@@ -215,7 +180,7 @@ describe('drafts', () => {
   it('removes the draft on a confirmed discard', async () => {
     const services = await createDraft();
     await press('Add');
-    await press(/We kept your draft/);
+    await press(/This draft isn't saved yet/);
 
     await press('Discard draft');
 
@@ -233,164 +198,5 @@ describe('drafts', () => {
     expect(
       screen.getByRole('button', { name: /Unsaved changes/ }),
     ).toHaveTextContent(/Entry 1/);
-  });
-});
-
-describe('deleting an entry', () => {
-  it('deletes the entry and its draft from the editor', async () => {
-    const services = await renderJournal(2);
-    await press(/Entry 0/);
-    await typeText('Journal entry', 'Edited');
-    await press('Delete entry');
-
-    await press('Delete');
-
-    expect(await readBodies(services)).toEqual(['Entry 1']);
-    expect((await services.readStoredState()).drafts).toEqual({});
-  });
-
-  it('keeps the entry when the confirmation is cancelled', async () => {
-    const services = await renderJournal(1);
-    await press(/Entry 0/);
-    await press('Delete entry');
-
-    await press('Cancel');
-
-    expect(await readBodies(services)).toEqual(['Entry 0']);
-  });
-
-  it('keeps the editor open when the write fails', async () => {
-    const services = await renderJournal(1);
-    await press(/Entry 0/);
-    await press('Delete entry');
-    services.storage.isWriteFailing = true;
-
-    await press('Delete');
-
-    expect(screen.getByLabelText('Journal entry')).toHaveDisplayValue(
-      'Entry 0',
-    );
-  });
-
-  it('deletes from the list after a swipe', async () => {
-    const services = await renderJournal(2);
-    fireEvent(screen.getByText('Entry 1'), 'swipeableOpenStartDrag', 'right');
-    await press('Delete');
-
-    await press('Delete');
-
-    expect(await readBodies(services)).toEqual(['Entry 0']);
-  });
-
-  it("deletes from the list through the row's screen reader action", async () => {
-    const services = await renderJournal(2);
-    fireEvent(
-      screen.getByRole('button', { name: /Entry 1/ }),
-      'accessibilityAction',
-      {
-        nativeEvent: { actionName: 'delete' },
-      },
-    );
-    await advanceTime(300);
-
-    await press('Delete');
-
-    expect(await readBodies(services)).toEqual(['Entry 0']);
-  });
-});
-
-describe('searching', () => {
-  const BODIES = ['I didn’t go to the Café', 'Slept badly'];
-
-  it('ignores case, accents and quote style', async () => {
-    await renderJournal(2, index => BODIES[index]);
-
-    await search(" CAFE didn't ");
-
-    expect(screen.getByText(BODIES[0])).toBeOnTheScreen();
-    expect(screen.queryByText(BODIES[1])).not.toBeOnTheScreen();
-  });
-
-  it('says so when nothing matches', async () => {
-    await renderJournal(2);
-
-    await search('lighthouse');
-
-    expect(screen.getByText(/^Nothing found/)).toBeOnTheScreen();
-  });
-
-  it('shows every entry again when the search is cleared', async () => {
-    await renderJournal(2);
-    await search('lighthouse');
-
-    await press('Clear search');
-
-    expect(screen.getAllByText(/^Entry \d/)).toHaveLength(2);
-  });
-
-  it('drops a result that an edit no longer matches', async () => {
-    await renderJournal(2, index => BODIES[index]);
-    await search('slept');
-    await press(/Slept badly/);
-    await typeText('Journal entry', 'Woke early');
-
-    await press('Save');
-
-    expect(screen.getByText(/^Nothing found/)).toBeOnTheScreen();
-  });
-
-  it('finds a word at the end of the oldest of 500 long entries', async () => {
-    await renderJournal(
-      500,
-      index => 'été '.repeat(1240) + (index === 499 ? 'lighthouse' : ''),
-    );
-
-    await search('lighthouse');
-
-    expect(screen.getByText(/^….*lighthouse$/)).toBeOnTheScreen();
-    expect(screen.getByText('1 result')).toBeOnTheScreen();
-  });
-});
-
-describe('a large journal', () => {
-  it('holds 500 entries of 5,000 characters after a relaunch', async () => {
-    const body = '語'.repeat(5000);
-    const services = await renderJournal(499, () => body);
-    await press('Add');
-    await typeText('Journal entry', body);
-    await press('Save');
-
-    await relaunchApp(services);
-    await press('Write', 'tab');
-
-    expect(screen.getByText('500 entries')).toBeOnTheScreen();
-    expect(
-      (await readBodies(services)).filter(stored => stored === body),
-    ).toHaveLength(500);
-  });
-
-  it('renders only the first rows of 5,000', async () => {
-    await renderJournal(5000);
-
-    expect(screen.getAllByText(/^Entry \d/).length).toBeLessThanOrEqual(12);
-  });
-
-  it('re-renders nothing outside the editor on a keystroke', async () => {
-    await renderJournal(5000);
-    await press('Add');
-    // A host element gets a new props object whenever its parent renders.
-    const getBackgroundProps = (): unknown[] =>
-      screen
-        .getAllByText(/^Entry \d|^5,000 entries|^For your eyes only/, {
-          includeHiddenElements: true,
-        })
-        .map(element => element.props);
-    const propsBefore = new Set(getBackgroundProps());
-
-    await typeText('Journal entry', 'a');
-
-    expect(
-      getBackgroundProps().filter(props => !propsBefore.has(props)),
-    ).toHaveLength(0);
   });
 });

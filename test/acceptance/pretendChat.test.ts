@@ -1,46 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  createCollection,
-  createProEntitlement,
-  createState,
-  type StateOptions,
-} from '../../dev/sampleData/builders';
-import type { TestServices } from '../createTestServices';
-import {
-  advanceTime,
-  press,
-  relaunchApp,
-  setLifecycleState,
-  typeText,
-} from '../renderApp';
-import {
-  createPretendMessages,
-  openWriteScreen,
-  renderWriteScreen,
-} from '../writing';
-
-function renderChat(
-  messageCount: number,
-  options?: StateOptions,
-): Promise<TestServices> {
-  return renderWriteScreen(
-    'Pretend chat',
-    createState({
-      pretendMessages: createPretendMessages(messageCount),
-      ...options,
-    }),
-  );
-}
-
-async function submitMessage(text: string): Promise<void> {
-  await typeText('Message', text);
-  await press('Keep message');
-}
-
-async function readBodies(services: TestServices): Promise<string[]> {
-  const { pretendMessages } = await services.readStoredState();
-  return Object.values(pretendMessages).map(message => message.body);
-}
+import { createCollection } from '../../dev/sampleData/builders';
+import { readMessageBodies, renderChat, submitMessage } from '../pretendChat';
+import { advanceTime, press, relaunchApp, typeText } from '../renderApp';
+import { openWriteScreen } from '../writing';
 
 describe('the pretend chat', () => {
   it('shows a message and a trigger that were written offline after a relaunch', async () => {
@@ -69,7 +31,7 @@ describe('the pretend chat', () => {
 
     await submitMessage('Second');
 
-    expect(await readBodies(services)).toEqual(['First', 'Second']);
+    expect(await readMessageBodies(services)).toEqual(['First', 'Second']);
   });
 
   it('leaves no text and no draft after a save', async () => {
@@ -106,7 +68,7 @@ describe('the pretend chat', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Keep message' }));
     await press('Keep message');
 
-    expect(await readBodies(services)).toEqual(['Once']);
+    expect(await readMessageBodies(services)).toEqual(['Once']);
   });
 
   it('disables the button for blank text', async () => {
@@ -125,7 +87,7 @@ describe('the pretend chat', () => {
     expect(
       screen.getByText('That is 2 characters over the limit of 2,000.'),
     ).toBeOnTheScreen();
-    expect(await readBodies(services)).toEqual([]);
+    expect(await readMessageBodies(services)).toEqual([]);
   });
 
   it('keeps the text and adds no bubble when the write fails', async () => {
@@ -180,7 +142,7 @@ describe('the pretend chat', () => {
 
     await press('Delete');
 
-    expect(await readBodies(services)).toEqual(['Message 0']);
+    expect(await readMessageBodies(services)).toEqual(['Message 0']);
   });
 
   it('deletes a thread of 2,000 messages after confirmation', async () => {
@@ -189,7 +151,7 @@ describe('the pretend chat', () => {
 
     await press('Delete');
 
-    expect(await readBodies(services)).toEqual([]);
+    expect(await readMessageBodies(services)).toEqual([]);
   });
 
   it('keeps the thread when the confirmation is cancelled', async () => {
@@ -198,94 +160,6 @@ describe('the pretend chat', () => {
 
     await press('Cancel');
 
-    expect(await readBodies(services)).toHaveLength(2);
-  });
-});
-
-describe('the free message limit', () => {
-  it('is not mentioned at 14 messages', async () => {
-    await renderChat(14);
-
-    expect(screen.queryByText(/free message/)).not.toBeOnTheScreen();
-  });
-
-  it('shows the remaining count from 15 messages', async () => {
-    await renderChat(15);
-
-    expect(screen.getByText('5 free messages left')).toBeOnTheScreen();
-  });
-
-  it('allows a twentieth message', async () => {
-    const services = await renderChat(19);
-
-    await submitMessage('Twentieth');
-
-    expect(await readBodies(services)).toContain('Twentieth');
-  });
-
-  it('shows a notice in place of the paywall at 20 messages', async () => {
-    await renderChat(20);
-
-    await submitMessage('One more');
-
-    expect(screen.getByText('Keep this one, or let it go?')).toBeOnTheScreen();
-    expect(
-      screen.queryByRole('heading', {
-        name: 'Morrow Pro',
-        includeHiddenElements: true,
-      }),
-    ).not.toBeOnTheScreen();
-  });
-
-  it('keeps the typed text when the notice is closed', async () => {
-    await renderChat(20);
-    await submitMessage('One more');
-
-    await press('Keep writing');
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('One more');
-  });
-
-  it('stores nothing of a message that the user discards', async () => {
-    const services = await renderChat(20);
-    await submitMessage('One more');
-
-    await press('Let it go unsaved');
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
-    expect([...services.rows.values()].join()).not.toContain('One more');
-  });
-
-  it('saves the typed message after a purchase', async () => {
-    const services = await renderChat(20);
-    await submitMessage('One more');
-    await press('Keep it with Pro');
-
-    await press('Start free trial');
-
-    expect(await readBodies(services)).toContain('One more');
-  });
-
-  it('does not apply with Pro', async () => {
-    const services = await renderChat(20, {
-      entitlement: createProEntitlement(),
-    });
-
-    await submitMessage('One more');
-
-    expect(await readBodies(services)).toHaveLength(21);
-  });
-
-  it('applies again after Pro ends, and keeps every message', async () => {
-    const services = await renderChat(25, {
-      entitlement: createProEntitlement(),
-    });
-    services.billing.isSubscribed = false;
-    await setLifecycleState(services, 'active');
-
-    await submitMessage('One more');
-
-    expect(screen.getByText('Keep this one, or let it go?')).toBeOnTheScreen();
-    expect(await readBodies(services)).toHaveLength(25);
+    expect(await readMessageBodies(services)).toHaveLength(2);
   });
 });

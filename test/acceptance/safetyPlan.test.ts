@@ -114,7 +114,7 @@ describe('editing the safety plan', () => {
     await press(/aren't saved yet/);
     await press(/Discard/);
 
-    await press('Discard changes');
+    await press('Discard draft');
 
     expect(screen.getByLabelText('Steps')).toHaveDisplayValue(
       SAFETY_PLAN.steps,

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FieldMessage } from '../../components/form/FieldParts';
 import { LineListField } from '../../components/form/LineListField';
 import { TextField } from '../../components/form/TextField';
-import { useConfirmation } from '../../components/overlay/Confirmation';
 import { Screen } from '../../components/screen/Screen';
 import { TopBar } from '../../components/screen/TopBar';
 import { ThemedText } from '../../components/ThemedText';
@@ -22,6 +19,7 @@ import {
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { saveSafetyPlan } from '../../store/thunks/learn';
+import { RestoredDraftBanner } from '../common/RestoredDraftBanner';
 import { SafetyPlanSection, SECTIONS } from './SafetyPlanSection';
 
 const LIST_FIELDS = [
@@ -41,7 +39,6 @@ const LIST_FIELDS = [
 export function SafetyPlanEditorScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirmation();
   const plan = useAppSelector(state => state.safetyPlan);
   const form = useDraftForm({
     draftKey: SAFETY_PLAN_DRAFT_KEY,
@@ -63,18 +60,6 @@ export function SafetyPlanEditorScreen(): ReactElement {
     Object.keys(SECTIONS) as (keyof typeof SECTIONS)[]
   ).filter(fieldName => form.errors[fieldName]);
 
-  async function discardChanges(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard these changes?',
-      message: 'Anything you saved before stays as it was.',
-      confirmLabel: 'Discard changes',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      form.discardChanges();
-    }
-  }
-
   return (
     <Screen
       header={<TopBar title="Edit safety plan" onExit={navigation.goBack} />}
@@ -90,14 +75,7 @@ export function SafetyPlanEditorScreen(): ReactElement {
         </>
       }
     >
-      {form.isDraftRestored && (
-        <Banner
-          icon={PenLine}
-          message="These changes aren't saved yet"
-          actionLabel="Discard"
-          onPress={discardChanges}
-        />
-      )}
+      <RestoredDraftBanner form={form} isNew={plan === null} />
       <ThemedText color="secondaryText">
         Half a plan is worth saving, and an advocate at a helpline can help with
         the rest. If your ex can get into this phone, leave out anything they

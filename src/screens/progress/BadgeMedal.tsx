@@ -12,11 +12,10 @@ import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import Wind from 'lucide-react-native/icons/wind';
 import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs, Path } from 'react-native-svg';
+import { Circle, Defs, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { Icon } from '../../components/Icon';
-import { Stack } from '../../components/Stack';
+import { MedalFrame } from './MedalFrame';
 import { VerticalGradient } from './VerticalGradient';
 
 interface MedalDesign {
@@ -83,55 +82,50 @@ export const BadgeMedal = memo(function RenderBadgeMedal({
   const { icon, lobeCount } = MEDAL_DESIGNS[badgeId];
   const rimPath = getRimPath(lobeCount);
   return (
-    <Stack
-      aria-hidden
-      align="center"
-      justify="center"
-      style={{ width: size, height: size }}
-    >
-      <View style={StyleSheet.absoluteFill}>
-        <Svg width={size} height={size} viewBox="-51 -51 102 102">
-          {isEarned ? (
-            <>
-              <Defs>
-                <VerticalGradient
-                  id={`${id}rim`}
-                  top="sunTop"
-                  bottom="sunBottom"
-                />
-                <VerticalGradient
-                  id={`${id}sky`}
-                  top="skyStart"
-                  bottom="skyEnd"
-                />
-              </Defs>
-              <Path
-                d={rimPath}
-                fill={`url(#${id}rim)`}
-                stroke={colors.sunBottom}
-                strokeWidth={1.5}
+    <MedalFrame
+      size={size}
+      shapes={
+        isEarned ? (
+          <>
+            <Defs>
+              <VerticalGradient
+                id={`${id}rim`}
+                top="sunTop"
+                bottom="sunBottom"
               />
-              <Circle r={FACE_RADIUS} fill={`url(#${id}sky)`} />
-              <Path
-                d="M-28.8 18C-10 8 8 27 28.8 18A34 34 0 0 1 -28.8 18Z"
-                fill={colors.hillFront}
+              <VerticalGradient
+                id={`${id}sky`}
+                top="skyStart"
+                bottom="skyEnd"
               />
-            </>
-          ) : (
+            </Defs>
             <Path
               d={rimPath}
-              fill={colors.background}
-              stroke={colors.divider}
-              strokeWidth={3}
+              fill={`url(#${id}rim)`}
+              stroke={colors.sunBottom}
+              strokeWidth={1.5}
             />
-          )}
-        </Svg>
-      </View>
+            <Circle r={FACE_RADIUS} fill={`url(#${id}sky)`} />
+            <Path
+              d="M-28.8 18C-10 8 8 27 28.8 18A34 34 0 0 1 -28.8 18Z"
+              fill={colors.hillFront}
+            />
+          </>
+        ) : (
+          <Path
+            d={rimPath}
+            fill={colors.background}
+            stroke={colors.divider}
+            strokeWidth={3}
+          />
+        )
+      }
+    >
       <Icon
         icon={icon}
         color={isEarned ? 'sunTop' : 'secondaryText'}
         size={Math.round(size * 0.37)}
       />
-    </Stack>
+    </MedalFrame>
   );
 });

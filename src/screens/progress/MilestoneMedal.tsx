@@ -1,11 +1,11 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Defs } from 'react-native-svg';
+import { View } from 'react-native';
+import { Circle, Defs } from 'react-native-svg';
 import { useIsLargeText } from '../../components/hooks/useIsLargeText';
 import { ProgressRing } from '../../components/ProgressRing';
-import { Stack } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
 import type { TimelineEntry } from '../../domain/milestoneTimeline';
+import { MEDAL_RADIUS, MedalFrame } from './MedalFrame';
 import { VerticalGradient } from './VerticalGradient';
 
 interface MilestoneMedalProps {
@@ -52,26 +52,18 @@ export function MilestoneMedal({
     );
   }
   return (
-    <Stack
-      aria-hidden
-      align="center"
-      justify="center"
-      style={{ width: size, height: size }}
-    >
-      <View style={StyleSheet.absoluteFill}>
-        <Svg width={size} height={size}>
+    <MedalFrame
+      size={size}
+      shapes={
+        <>
           <Defs>
             <VerticalGradient id={gradientId} top="sunTop" bottom="sunBottom" />
           </Defs>
-          <Circle
-            cx={size / 2}
-            cy={size / 2}
-            r={size / 2}
-            fill={`url(#${gradientId})`}
-          />
-        </Svg>
-      </View>
+          <Circle r={MEDAL_RADIUS} fill={`url(#${gradientId})`} />
+        </>
+      }
+    >
       {label}
-    </Stack>
+    </MedalFrame>
   );
 }

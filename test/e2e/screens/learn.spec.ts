@@ -114,3 +114,12 @@ defineScreen('session-locked', 'pro-year', async page => {
   });
   await page.getByText('Part of Morrow Pro').waitFor();
 });
+defineScreen('session-safety-step', newUser, page =>
+  openFromLearn(page, 'Start', ...Array(4).fill('Next')),
+);
+defineScreen('safety-plan-editor-draft', 'day-12', async page => {
+  await openFromLearn(page, /^Safety plan/, 'Edit');
+  await typeText(page, 'Steps', 'Take the back stairs');
+  await press(page, 'Back');
+  await press(page, /aren't saved yet/);
+});

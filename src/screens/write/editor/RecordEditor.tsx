@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { useConfirmation } from '../../../components/overlay/Confirmation';
 import { Screen } from '../../../components/screen/Screen';
 import { TopBar } from '../../../components/screen/TopBar';
+import { RestoredDraftBanner } from '../../common/RestoredDraftBanner';
 import { COLLECTION_LABELS } from '../collectionLabels';
 import type { RecordForm } from './useRecordForm';
 
@@ -25,22 +24,7 @@ export function RecordEditor<Values>({
   children,
 }: PropsWithChildren<RecordEditorProps<Values>>): ReactElement {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
   const { title, singular, plural } = COLLECTION_LABELS[form.collection];
-
-  async function discardDraft(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard this draft?',
-      message: form.isNew
-        ? "You won't be able to get it back."
-        : `Your saved ${singular} stays as it was.`,
-      confirmLabel: 'Discard draft',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      form.discardChanges();
-    }
-  }
 
   return (
     <Screen
@@ -75,14 +59,7 @@ export function RecordEditor<Values>({
           message={`You have used your free ${plural}. What you write here is kept as a draft.`}
         />
       )}
-      {form.isDraftRestored && (
-        <Banner
-          icon={PenLine}
-          message="We kept your draft."
-          actionLabel="Discard"
-          onPress={discardDraft}
-        />
-      )}
+      <RestoredDraftBanner form={form} isNew={form.isNew} />
       {children}
     </Screen>
   );
