@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import {
-  createCollection,
   createProEntitlement,
   createState,
-  getDaysAgo,
 } from '../../dev/sampleData/builders';
 import type { PersistedState } from '../../src/store/persistedState';
 import { advanceSteps, openSession } from '../course';
 import { createCompletedSessions } from '../createCompletedSessions';
 import type { TestServices } from '../createTestServices';
 import { press, renderApp, setLifecycleState } from '../renderApp';
+import { createTriggers } from '../writing';
 
 const FIRST_PRO_STEP = 'Decide it in daylight';
 
@@ -125,21 +124,11 @@ describe('the free limit on sessions', () => {
 describe('a session link to a capped list', () => {
   const LINK_LABEL = 'Add it to What sets me off';
 
-  function createTriggers(triggerCount: number): PersistedState['triggers'] {
-    return createCollection(
-      Array.from({ length: triggerCount }, (_, index) => ({
-        id: `trigger-${index}`,
-        trigger: 'Our song',
-        plan: 'Skip it',
-        createdAt: getDaysAgo(1),
-      })),
-    );
-  }
-
-  async function showLink(state: PersistedState): Promise<void> {
-    await renderApp(state);
+  async function showLink(state: PersistedState): Promise<TestServices> {
+    const services = await renderApp(state);
     await openSession(/If you slip/);
     await advanceSteps(4);
+    return services;
   }
 
   function expectEditor(): void {
@@ -174,5 +163,27 @@ describe('a session link to a capped list', () => {
     await press(LINK_LABEL);
 
     expectEditor();
+  });
+
+  describe('at the cap after Pro ends', () => {
+    beforeEach(async () => {
+      const services = await showLink(
+        createState({
+          triggers: createTriggers(5),
+          entitlement: createProEntitlement(),
+        }),
+      );
+      await endSubscription(services);
+    });
+
+    it('is tagged "Pro"', () => {
+      expectProTag(LINK_LABEL);
+    });
+
+    it('opens the paywall', async () => {
+      await press(LINK_LABEL);
+
+      expectPaywall();
+    });
   });
 });

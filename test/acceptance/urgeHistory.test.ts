@@ -1,12 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import {
   createCollection,
+  createProEntitlement,
   createRuns,
   createState,
+  getDaysAgo,
 } from '../../dev/sampleData/builders';
 import type { UrgeLog } from '../../src/domain/records';
 import type { TestServices } from '../createTestServices';
-import { advanceTime, pickDate, press, typeText } from '../renderApp';
+import {
+  advanceTime,
+  pickDate,
+  press,
+  setLifecycleState,
+  typeText,
+} from '../renderApp';
 import { renderWriteScreen } from '../writing';
 
 const RUN_START_TIMES = [
@@ -116,6 +124,14 @@ describe('the urge history', () => {
     expect(runs).toEqual(createRuns(RUN_START_TIMES));
   });
 
+  it('asks what was tried first when the outcome is "Reached out"', async () => {
+    await renderHistory([{ ...URGE_LOG, actedOn: true }]);
+
+    await press(/Look at old photos/);
+
+    expect(screen.getByText('What did you try first?')).toBeOnTheScreen();
+  });
+
   it('rejects a future time with a message', async () => {
     const services = await renderHistory([]);
     await press('Add my first');
@@ -162,5 +178,39 @@ describe('the urge history', () => {
     await press('Delete');
 
     expect(await readUrgeLogs(services)).toEqual([]);
+  });
+});
+
+describe('an urge older than 30 days after Pro ends', () => {
+  async function renderAfterProEnded(): Promise<TestServices> {
+    const services = await renderWriteScreen(
+      'Urge history',
+      createState({
+        startAt: getDaysAgo(90),
+        entitlement: createProEntitlement(),
+        urgeLogs: createCollection([
+          { ...URGE_LOG, at: getDaysAgo(60), runId: 'run-0' },
+        ]),
+      }),
+    );
+    services.billing.isSubscribed = false;
+    await setLifecycleState(services, 'active');
+    return services;
+  }
+
+  it('shows its outcome', async () => {
+    await renderAfterProEnded();
+
+    expect(screen.getByText('Did not reach out')).toBeOnTheScreen();
+  });
+
+  it('saves a corrected outcome', async () => {
+    const services = await renderAfterProEnded();
+    await press(/Look at old photos/);
+    await press('Reached out', 'radio');
+
+    await press('Save');
+
+    expect(await readUrgeLogs(services)).toMatchObject([{ actedOn: true }]);
   });
 });

@@ -39,7 +39,7 @@ export function SessionTimer({
   const isRunning = status === 'running';
   const isFinished = status === 'finished';
   const remainingSeconds = durationSeconds - elapsedSeconds;
-  const digitWidth = useIsLargeText() ? 25 : 20;
+  const digitWidth = useIsLargeText() ? 25 : 18;
   useAnnouncement(isFinished ? 'Time is up' : undefined);
   useKeepAwake(isRunning);
 

@@ -14,6 +14,7 @@ import type { Tone } from '../../theme/colors';
 import {
   describeDayPeriod,
   describeHelpfulAction,
+  describePendingInsights,
   describeUrgeType,
 } from './insightSentences';
 
@@ -31,9 +32,7 @@ export const InsightsCard = memo(function RenderInsightsCard({
       {urgeLogs.length < MIN_INSIGHT_URGE_COUNT ? (
         <Insight
           icon={Lightbulb}
-          text={`After ${MIN_INSIGHT_URGE_COUNT} urges, you'll see when they tend to come and what helped. You have logged ${
-            urgeLogs.length || 'none'
-          } so far.`}
+          text={describePendingInsights(urgeLogs.length)}
         />
       ) : (
         <>

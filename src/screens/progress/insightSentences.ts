@@ -4,6 +4,7 @@ import {
   getMostFrequentDayPeriod,
   getMostFrequentUrgeType,
   getMostHelpfulAction,
+  MIN_INSIGHT_URGE_COUNT,
   type DayPeriod,
   type HelpfulAction,
 } from '../../domain/urgeInsights';
@@ -26,6 +27,14 @@ const ACTION_PHRASES: Record<HelpfulAction['action'], string> = {
 
 function formatShare(count: number, total: number, noun: string): string {
   return `${formatInteger(count)} of ${formatCount(total, noun)}`;
+}
+
+/** The text for an `urgeCount` below MIN_INSIGHT_URGE_COUNT. */
+export function describePendingInsights(urgeCount: number): string {
+  const sentence = `After ${MIN_INSIGHT_URGE_COUNT} urges, you'll see when they tend to come and what helped.`;
+  return urgeCount === 0
+    ? sentence
+    : `${sentence} You have logged ${urgeCount} so far.`;
 }
 
 export function describeUrgeType(urgeLogs: UrgeLog[]): string | undefined {

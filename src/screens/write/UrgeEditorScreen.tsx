@@ -78,7 +78,11 @@ export function UrgeEditorScreen({
         onChange={urgeType => setFields({ urgeType })}
       />
       <ChipChoiceField
-        label="What did you do instead?"
+        label={
+          values.actedOn
+            ? 'What did you try first?'
+            : 'What did you do instead?'
+        }
         options={ACTION_OPTIONS}
         value={values.actionTaken}
         onChange={actionTaken => setFields({ actionTaken })}
