@@ -1,7 +1,9 @@
 import { useRef } from 'react';
 import type { Profile, Run } from '../domain/records';
+import { getElapsedTime, getRunStatus } from '../domain/runs';
 import { useAppSelector } from '../store/hooks';
 import { selectCurrentRun } from '../store/selectors/runs';
+import { useClockValue } from './useClockValue';
 
 /** Keeps the last value for the render between "Delete all data" and the screen's unmount. */
 function useLastDefined<Value>(
@@ -27,4 +29,16 @@ export function useProfile(): Profile {
 /** For screens that exist only after onboarding. */
 export function useCurrentRun(): Run {
   return useLastDefined(useAppSelector(selectCurrentRun), 'currentRun');
+}
+
+/** Whether the current run starts in the future. */
+export function useIsUpcoming(): boolean {
+  const run = useCurrentRun();
+  return useClockValue(now => getRunStatus(run, now) === 'upcoming');
+}
+
+/** Returns the whole days of the current run. */
+export function useElapsedDays(): number {
+  const { startAt } = useCurrentRun();
+  return useClockValue(now => getElapsedTime(startAt, now).days);
 }

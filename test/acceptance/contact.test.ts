@@ -62,6 +62,15 @@ describe('reporting contact', () => {
     ).toBeOnTheScreen();
   });
 
+  it('names the days up to the picked time', async () => {
+    await renderApp(createState());
+    await press('We were in touch');
+
+    await pickDate(/^When was it/, '2027-01-08T19:00');
+
+    expect(screen.getByText(/your 2 days still happened/)).toBeOnTheScreen();
+  });
+
   it.each(['2027-01-05T19:59', '2027-01-10T20:05'])(
     'names the allowed range when the picked time is %s',
     async pickedTime => {

@@ -5,6 +5,7 @@ import {
   getDaysAgo,
 } from '../../dev/sampleData/builders';
 import * as counterModule from '../../src/screens/home/Counter';
+import * as headerModule from '../../src/screens/home/HomeHeader';
 import * as textModule from '../../src/components/ThemedText';
 import {
   advanceTime,
@@ -101,6 +102,18 @@ describe('the counter', () => {
     await renderApp(createState({ startAt: getDaysAgo(1) }));
 
     expect(screen.getByRole('timer')).toHaveTextContent('1 day00h00m00s');
+  });
+});
+
+describe('Home', () => {
+  it('does not render again when an urge opens', async () => {
+    const renderHeader = jest.spyOn(headerModule, 'HomeHeader');
+    await renderApp(createState());
+    renderHeader.mockClear();
+
+    await press('I want to reach out');
+
+    expect(renderHeader).not.toHaveBeenCalled();
   });
 });
 

@@ -53,7 +53,7 @@ function ContactForm({
   const [run] = useState(useCurrentRun());
   // Not part of the draft: a time picked and cancelled days ago must not be the next default.
   const [contactAt, setContactAt] = useState<Date | null>(null);
-  const { days } = getElapsedTime(run.startAt, now);
+  const { days } = getElapsedTime(run.startAt, contactAt ?? now);
   const [timeError, setTimeError] = useState<string>();
 
   const form = useDraftForm({

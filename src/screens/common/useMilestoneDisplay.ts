@@ -1,10 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { useLatestCallback } from '../../components/hooks/useLatestCallback';
-import { getElapsedTime } from '../../domain/runs';
 import { useAppLock } from '../../hooks/useAppLock';
-import { useClockValue } from '../../hooks/useClockValue';
-import { useCurrentRun } from '../../hooks/useCount';
+import { useCurrentRun, useElapsedDays } from '../../hooks/useCount';
 import { useServices } from '../../services/Services';
 import { useAppDispatch, useAppStore } from '../../store/hooks';
 import { acknowledgeMilestone } from '../../store/thunks/milestones';
@@ -38,9 +36,7 @@ export function useMilestoneDisplay(): MilestoneDisplay {
   );
   const run = useCurrentRun();
   const runKey = `${run.id}/${run.startAt}`;
-  const elapsedDays = useClockValue(
-    now => getElapsedTime(run.startAt, now).days,
-  );
+  const elapsedDays = useElapsedDays();
 
   const getShownDays = useLatestCallback(() => {
     const lastShown = lastShownByStore.get(store);

@@ -35,17 +35,16 @@ export function Counter({ run }: { run: Run }): ReactElement {
   ].join(', ');
   return (
     <View accessible role="timer" aria-label={label}>
-      <ThemedText variant="counter" color="onScene">
-        {formatInteger(days)}
+      <Inline wraps align="baseline">
+        <ThemedText variant="counter" color="onScene">
+          {formatInteger(days)}
+        </ThemedText>
         <ThemedText
           variant="title"
           weight="medium"
           color="onScene"
-          style={dayUnitStyle}
-        >
-          {` ${getNounForm(days, 'day')}`}
-        </ThemedText>
-      </ThemedText>
+        >{` ${getNounForm(days, 'day')}`}</ThemedText>
+      </Inline>
       <Inline gap="sm">
         <TimeUnit value={hours} unit="h" />
         <TimeUnit value={minutes} unit="m" />
@@ -54,9 +53,6 @@ export function Counter({ run }: { run: Run }): ReactElement {
     </View>
   );
 }
-
-// Android applies a nested text's line height to the whole line.
-const dayUnitStyle = { lineHeight: textVariants.counter.lineHeight };
 
 /** Poppins has no tabular figures, so the digits sit in a cell of fixed width. */
 function TimeUnit({

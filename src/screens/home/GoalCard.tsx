@@ -15,9 +15,13 @@ import {
   getNextMilestoneDays,
 } from '../../domain/milestones';
 import type { IsoTimestamp } from '../../domain/records';
-import { getElapsedTime, getRemainingTime } from '../../domain/runs';
+import { getRemainingTime } from '../../domain/runs';
 import { useClockValue } from '../../hooks/useClockValue';
-import { useCurrentRun, useProfile } from '../../hooks/useCount';
+import {
+  useCurrentRun,
+  useElapsedDays,
+  useProfile,
+} from '../../hooks/useCount';
 import { formatCount, formatInteger } from '../../utils/formatCount';
 import { formatDuration } from '../../utils/formatDuration';
 
@@ -25,7 +29,7 @@ export function GoalCard(): ReactElement {
   const navigation = useNavigation();
   const { goalDays } = useProfile();
   const { startAt } = useCurrentRun();
-  const elapsedDays = useClockValue(now => getElapsedTime(startAt, now).days);
+  const elapsedDays = useElapsedDays();
   const openGoal = (): void => navigation.navigate('EditGoal');
 
   return (

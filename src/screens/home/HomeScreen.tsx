@@ -3,28 +3,23 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { PanelScreen } from '../../components/screen/PanelScreen';
-import { getRunStatus } from '../../domain/runs';
-import { useClockValue } from '../../hooks/useClockValue';
-import { useCurrentRun } from '../../hooks/useCount';
+import { useCurrentRun, useIsUpcoming } from '../../hooks/useCount';
 import { ContactSheet } from '../common/ContactSheet';
 import { RulesCard } from '../common/RulesCard';
 import { AfterContactCard } from './AfterContactCard';
 import { GoalCard } from './GoalCard';
 import { HomeHeader } from './HomeHeader';
+import { MilestoneAnnouncement } from './MilestoneAnnouncement';
 import { NextSessionCard } from './NextSessionCard';
 import { NightCheckCard } from './NightCheckCard';
 import { ReminderBanner } from './ReminderBanner';
 import { UpcomingCard } from './UpcomingCard';
-import { useMilestoneAnnouncement } from './useMilestoneAnnouncement';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const run = useCurrentRun();
-  const isUpcoming = useClockValue(
-    now => getRunStatus(run, now) === 'upcoming',
-  );
+  const isUpcoming = useIsUpcoming();
   const [isContactSheetOpen, setIsContactSheetOpen] = useState(false);
-  useMilestoneAnnouncement(isContactSheetOpen);
 
   return (
     <>
@@ -44,7 +39,6 @@ export function HomeScreen(): ReactElement {
         {isUpcoming ? <UpcomingCard /> : <GoalCard />}
         <NightCheckCard />
         <NextSessionCard />
-        <RulesCard />
         {!isUpcoming && (
           <Button
             variant="text"
@@ -53,11 +47,13 @@ export function HomeScreen(): ReactElement {
             onPress={() => setIsContactSheetOpen(true)}
           />
         )}
+        <RulesCard />
       </PanelScreen>
       <ContactSheet
         isOpen={isContactSheetOpen}
         onClose={() => setIsContactSheetOpen(false)}
       />
+      <MilestoneAnnouncement isSuspended={isContactSheetOpen} />
     </>
   );
 }

@@ -6,9 +6,8 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { getNightDate, isMorning } from '../../domain/nightChecks';
-import { getRunStatus } from '../../domain/runs';
 import { useClockValue } from '../../hooks/useClockValue';
-import { useCurrentRun } from '../../hooks/useCount';
+import { useIsUpcoming } from '../../hooks/useCount';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectCurrentStreak,
@@ -20,13 +19,10 @@ import { RecentNights } from '../nightCheck/RecentNights';
 
 export function NightCheckCard(): ReactElement {
   const navigation = useNavigation();
-  const run = useCurrentRun();
   const openDate = useClockValue(getNightDate);
   const title = useClockValue(getCheckTitle);
   const isClosingSoon = useClockValue(isMorning);
-  const isUpcoming = useClockValue(
-    now => getRunStatus(run, now) === 'upcoming',
-  );
+  const isUpcoming = useIsUpcoming();
   const hasChecks = useAppSelector(state => selectNightDates(state).length > 0);
   const isSaved = useAppSelector(state => openDate in state.nightChecks);
   const streak = useAppSelector(state => selectCurrentStreak(state, openDate));

@@ -2,18 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ThemedText } from '../../components/ThemedText';
-import { getRunStatus, isAfterRecentContact } from '../../domain/runs';
+import { isAfterRecentContact } from '../../domain/runs';
 import { useClockValue } from '../../hooks/useClockValue';
-import { useCurrentRun } from '../../hooks/useCount';
+import { useCurrentRun, useIsUpcoming } from '../../hooks/useCount';
 import { ContactSheet } from '../common/ContactSheet';
 
 /** Follows the answer "No". Contact cannot be reported before the count starts. */
 export function ContactOffer(): ReactElement | null {
   const run = useCurrentRun();
-  const isActive = useClockValue(now => getRunStatus(run, now) === 'active');
+  const isUpcoming = useIsUpcoming();
   const isReported = useClockValue(now => isAfterRecentContact(run, now));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!isActive) {
+  if (isUpcoming) {
     return null;
   }
   return (

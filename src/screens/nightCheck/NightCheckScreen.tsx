@@ -127,7 +127,7 @@ export function NightCheckScreen(): ReactElement {
         placeholder="What helped, or what was hard"
         lineCount={2}
         characterLimit={NIGHT_NOTE_LIMIT}
-        hint={`You can change this until ${deadlineDay} noon`}
+        hint={`You can change this until noon on ${deadlineDay}`}
         {...form.getTextFieldProps('note')}
       />
     </Screen>

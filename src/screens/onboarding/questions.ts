@@ -74,7 +74,7 @@ export const QUESTIONS: readonly Question[] = [
     notice: {
       icon: BellRing,
       message:
-        "Reminders give nothing away. They say “Tonight's check” or “A new milestone”, never a name or a number.",
+        "Reminders show Morrow's name and say “Tonight's check” or “A new milestone”. They never show your count or anything you wrote.",
     },
   },
 ];

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { useAccessibilityFocus } from '../../components/hooks/useAccessibilityFocus';
+import { useIsLargeText } from '../../components/hooks/useIsLargeText';
 import { FocusedFieldContext } from '../../components/screen/FormScrollView';
 import { Inline, Stack } from '../../components/Stack';
 import { Tag } from '../../components/Tag';
@@ -33,11 +34,12 @@ export function NextStepCard({
   const { label, nextStep, detail } = getUrgeType(urgeType);
   const helpfulAction = useAppSelector(selectMostHelpfulAction);
   const keepInView = useContext(FocusedFieldContext);
+  const isLargeText = useIsLargeText();
   const cardRef = useRef<View>(null);
   const stepRef = useAccessibilityFocus();
   return (
     <View ref={cardRef} onLayout={() => keepInView(cardRef.current)}>
-      <Card style={styles.card}>
+      <Card style={!isLargeText && styles.card}>
         <Inline wraps justify="space-between">
           <Tag label={label} />
           <Button
@@ -66,7 +68,7 @@ export function NextStepCard({
   );
 }
 
-// The "Change" button brings its own padding, which these values offset.
+// The "Change" button brings its own padding, which these values offset. At large text it wraps below the tag.
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
   changeButton: { marginHorizontal: -spacing.md },

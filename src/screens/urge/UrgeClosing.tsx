@@ -48,7 +48,7 @@ export function UrgeClosing({
     >
       <ThemedText variant="reading" color="onScene" align="center">
         {hasResisted
-          ? 'The feeling may not be gone, and that is all right. If it comes back, so can you.'
+          ? 'The feeling may not be gone, and that is all right. If it comes back, Morrow is here.'
           : 'This urge is saved in your history. Go gently for the rest of the day.'}
       </ThemedText>
     </SceneScreen>

@@ -56,6 +56,10 @@ export function UrgeScreen(): ReactElement {
   );
 
   async function finishUrge(outcome: Outcome): Promise<void> {
+    // The outcome buttons replace "Breathe with me first", so its second tap can land on them.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (await urge.saveOutcome(outcome !== 'resisted')) {
       setBlockedExit(undefined);
       setSavedOutcome(outcome);

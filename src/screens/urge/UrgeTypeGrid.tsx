@@ -4,9 +4,7 @@ import { Grid } from '../../components/Grid';
 import { ThemedText } from '../../components/ThemedText';
 import { getUrgeType } from '../../content/urgeTypes';
 import { URGE_TYPE_IDS, type UrgeTypeId } from '../../domain/records';
-import { getElapsedTime } from '../../domain/runs';
-import { useClockValue } from '../../hooks/useClockValue';
-import { useCurrentRun } from '../../hooks/useCount';
+import { useElapsedDays } from '../../hooks/useCount';
 import { useAppSelector } from '../../store/hooks';
 import { selectResistedUrgeCount } from '../../store/selectors/urgeInsights';
 import { formatCount } from '../../utils/formatCount';
@@ -23,8 +21,7 @@ export function UrgeTypeGrid({
   onChoose,
   onBreathe,
 }: UrgeTypeGridProps): ReactElement {
-  const { startAt } = useCurrentRun();
-  const days = useClockValue(now => getElapsedTime(startAt, now).days);
+  const days = useElapsedDays();
   const resistedCount = useAppSelector(selectResistedUrgeCount);
   return (
     <>

@@ -3,8 +3,15 @@ import { useEffect } from 'react';
 import { getLatestMilestoneDays } from '../../domain/milestones';
 import { useMilestoneDisplay } from '../common/useMilestoneDisplay';
 
-/** Opens the newest reached milestone once, as soon as Home is visible and `isSuspended` is false. */
-export function useMilestoneAnnouncement(isSuspended: boolean = false): void {
+/**
+ * Opens the newest reached milestone once, as soon as Home is visible and `isSuspended` is false.
+ * It is a component rather than a hook so that a focus change does not render the rest of Home.
+ */
+export function MilestoneAnnouncement({
+  isSuspended,
+}: {
+  isSuspended: boolean;
+}): null {
   const navigation = useNavigation();
   const { isScreenVisible, elapsedDays, getShownDays } = useMilestoneDisplay();
   const days = getLatestMilestoneDays(elapsedDays);
@@ -16,4 +23,6 @@ export function useMilestoneAnnouncement(isSuspended: boolean = false): void {
       navigation.navigate('Milestone', { days });
     }
   }, [canAnnounce, days, getShownDays, navigation]);
+
+  return null;
 }
