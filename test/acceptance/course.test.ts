@@ -109,7 +109,7 @@ describe('the session player', () => {
 
   it('offers the following session after completion and a relaunch', async () => {
     const services = await openFirstSession();
-    await advanceSteps(5);
+    await advanceSteps(6);
     await press('Mark complete');
     expect(screen.getByText('1 of 12 done')).toBeOnTheScreen();
 
@@ -120,7 +120,7 @@ describe('the session player', () => {
 
   it('stays on the last step when the write fails', async () => {
     const services = await openFirstSession();
-    await advanceSteps(5);
+    await advanceSteps(6);
     services.storage.isWriteFailing = true;
 
     await press('Mark complete');
