@@ -1,3 +1,4 @@
+import { getContrast, MIN_TEXT_CONTRAST } from '../../test/contrast';
 import { FREE_THEME_IDS } from '../domain/freeLimits';
 import { TONES, type ColorName, type ThemeColors } from './colors';
 import { getColorChannels, mixColors } from './mixColors';
@@ -5,7 +6,6 @@ import { getActiveTheme, THEMES } from './themes';
 
 type ColorPair = [foreground: ColorName, background: ColorName];
 
-const MIN_TEXT_CONTRAST = 4.5;
 const MIN_CONTROL_CONTRAST = 3;
 /** The Euclidean RGB distance, over the sky, the back hill and the primary color, that tells two themes apart. */
 const MIN_THEME_DISTANCE = 45;
@@ -53,21 +53,6 @@ const CONTROL_PAIRS: ColorPair[] = [
   ...combineColors(['primary'], PAGE_COLORS),
   ['inputBorder', 'surface'],
 ];
-
-/** The relative luminance of WCAG 2. */
-function getLuminance(color: string): number {
-  const [red, green, blue] = getColorChannels(color)
-    .map(channel => channel / 255)
-    .map(value =>
-      value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
-    );
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrast(first: string, second: string): number {
-  const luminances = [getLuminance(first), getLuminance(second)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 function findLowContrastPairs(
   colors: ThemeColors,

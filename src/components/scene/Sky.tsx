@@ -1,13 +1,7 @@
-import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  LinearGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import { memo, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { VerticalGradient } from './VerticalGradient';
 
 /** [x in percent, y in percent, radius, opacity] */
 const STARS = [
@@ -20,31 +14,34 @@ const STARS = [
   [93, 34, 1.2, 0.55],
 ];
 
+const STAR_STYLES = STARS.map(
+  ([x, y, radius, opacity]): ViewStyle => ({
+    position: 'absolute',
+    left: `${x}%`,
+    top: `${y}%`,
+    width: 2 * radius,
+    height: 2 * radius,
+    borderRadius: radius,
+    opacity,
+  }),
+);
+
 /** Fills its parent with the theme's gradient sky and a few stars. */
 export const Sky = memo(function RenderSky(): ReactElement {
   const { colors } = useTheme();
-  const gradientId = useId();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.skyStart} />
-            <Stop offset="0.8" stopColor={colors.skyEnd} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        {STARS.map(([x, y, radius, opacity]) => (
-          <Circle
-            key={x}
-            cx={`${x}%`}
-            cy={`${y}%`}
-            r={radius}
-            fill={colors.onScene}
-            opacity={opacity}
-          />
-        ))}
-      </Svg>
-    </View>
+    <>
+      <VerticalGradient
+        startColor={colors.skyStart}
+        endColor={colors.skyEnd}
+        endOffset={0.8}
+      />
+      {STAR_STYLES.map((style, index) => (
+        <View
+          key={index}
+          style={[style, { backgroundColor: colors.onScene }]}
+        />
+      ))}
+    </>
   );
 });

@@ -7,12 +7,12 @@ import Svg, {
   LinearGradient,
   Path,
   RadialGradient,
-  Rect,
   Stop,
 } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { HILL_PATHS } from './hillPaths';
 import { Sky } from './Sky';
+import { VerticalGradient } from './VerticalGradient';
 
 interface SunriseSceneProps {
   /** The height of the hills from the bottom of the parent. */
@@ -25,6 +25,13 @@ interface SunriseSceneProps {
 
 export const SUN_RADIUS = 33;
 const TOP_FADE_HEIGHT = 44;
+/** [offset, opacity]. Header text reaches the glow, so it fades fast enough to keep 4.5:1 in every theme. */
+const GLOW_STOPS = [
+  [0, 0.9],
+  [0.25, 0.36],
+  [0.5, 0.1],
+  [1, 0],
+];
 /** For each sun position: its x, and the back hill's height there as a fraction of `hillHeight`. */
 const SUN_ANCHORS = {
   center: { left: '50%', hillFraction: 0.76 },
@@ -42,7 +49,7 @@ export const SunriseScene = memo(function RenderSunriseScene({
   const id = useId();
   const { left, hillFraction } = SUN_ANCHORS[sunPosition];
   const glowRadiusX = sunRadius * 6;
-  const glowRadiusY = sunRadius * 3.6;
+  const glowRadiusY = sunRadius * 2.7;
   const center = { cx: glowRadiusX, cy: glowRadiusY };
   const sunStyle: ViewStyle = {
     position: 'absolute',
@@ -57,13 +64,14 @@ export const SunriseScene = memo(function RenderSunriseScene({
         <Svg width={glowRadiusX * 2} height={glowRadiusY * 2}>
           <Defs>
             <RadialGradient id={`${id}glow`}>
-              <Stop offset="0" stopColor={colors.skyGlow} stopOpacity={0.8} />
-              <Stop
-                offset="0.45"
-                stopColor={colors.skyGlow}
-                stopOpacity={0.26}
-              />
-              <Stop offset="1" stopColor={colors.skyGlow} stopOpacity={0} />
+              {GLOW_STOPS.map(([offset, opacity]) => (
+                <Stop
+                  key={offset}
+                  offset={offset}
+                  stopColor={colors.skyGlow}
+                  stopOpacity={opacity}
+                />
+              ))}
             </RadialGradient>
             <LinearGradient id={`${id}sun`} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={colors.sunTop} />
@@ -87,15 +95,11 @@ export const SunriseScene = memo(function RenderSunriseScene({
       </View>
       {/* Fades the glow into the solid sky behind the status bar, where a short header would cut it off. */}
       <View style={styles.topFade}>
-        <Svg width="100%" height={TOP_FADE_HEIGHT}>
-          <Defs>
-            <LinearGradient id={`${id}fade`} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.skyStart} />
-              <Stop offset="1" stopColor={colors.skyStart} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${id}fade)`} />
-        </Svg>
+        <VerticalGradient
+          startColor={colors.skyStart}
+          endColor={colors.skyStart}
+          endOpacity={0}
+        />
       </View>
       <View style={styles.hills}>
         <Svg
@@ -122,7 +126,13 @@ const styles = StyleSheet.create({
     left: 0,
     overflow: 'hidden',
   },
-  topFade: { position: 'absolute', left: 0, right: 0, top: 0 },
+  topFade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 0,
+    height: TOP_FADE_HEIGHT,
+  },
   // The overlap hides the seam that rounding leaves under the hills.
   hills: { position: 'absolute', left: 0, right: 0, bottom: -1 },
 });
