@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
 import {
   CONTROL_HEIGHT,
@@ -31,6 +31,8 @@ const VARIANT_COLORS = {
   sceneText: { content: 'onScene' },
 } satisfies Record<string, ButtonColors>;
 
+const BORDER_WIDTH = 1.5;
+
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   /** The `scene` variants are for use on the illustration. */
@@ -48,16 +50,21 @@ export function Button({
   icon,
   isLoading = false,
   disabled,
+  style,
   ...touchableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { content, fill, border }: ButtonColors = VARIANT_COLORS[variant];
   const isSmall = size === 'small';
   return (
-    <Container
-      $isSmall={isSmall}
-      $fill={fill ? colors[fill] : 'transparent'}
-      $border={border && colors[border]}
+    <Touchable
+      style={[
+        styles.button,
+        styles[size],
+        fill && { backgroundColor: colors[fill] },
+        border && { borderWidth: BORDER_WIDTH, borderColor: colors[border] },
+        style,
+      ]}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       {...touchableProps}
@@ -74,24 +81,19 @@ export function Button({
       >
         {label}
       </ThemedText>
-    </Container>
+    </Touchable>
   );
 }
 
-const Container = styled(Touchable)<{
-  $isSmall: boolean;
-  $fill: string;
-  $border?: string;
-}>`
-  flex-direction: row;
-  align-items: center;
-  justify-content: center;
-  gap: ${spacing.sm}px;
-  min-height: ${({ $isSmall }) =>
-    $isSmall ? MIN_TOUCH_SIZE : CONTROL_HEIGHT}px;
-  padding: ${spacing.sm}px ${spacing.md}px;
-  border-radius: ${({ $isSmall }) => ($isSmall ? radii.small : radii.card)}px;
-  background-color: ${({ $fill }) => $fill};
-  border-width: ${({ $border }) => ($border ? 1.5 : 0)}px;
-  border-color: ${({ $border }) => $border ?? 'transparent'};
-`;
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  regular: { minHeight: CONTROL_HEIGHT, borderRadius: radii.card },
+  small: { minHeight: MIN_TOUCH_SIZE, borderRadius: radii.small },
+});

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { MIN_TOUCH_SIZE, spacing } from '../theme/spacing';
 import { Icon } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -20,37 +21,42 @@ export function Chip({
   label,
   isSelected,
   icon,
+  style,
   ...touchableProps
 }: ChipProps): ReactElement {
+  const { colors } = useTheme();
   const color = isSelected ? 'primaryText' : 'text';
   const shownIcon = isSelected ? Check : icon;
+  const colorStyle: ViewStyle = {
+    borderColor: isSelected ? colors.primary : colors.divider,
+    backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
+  };
   return (
-    <Container
+    <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
-      $isSelected={isSelected === true}
+      style={[styles.chip, colorStyle, style]}
       {...touchableProps}
     >
       {shownIcon && <Icon icon={shownIcon} color={color} size={16} />}
       <ThemedText variant="caption" weight="medium" color={color}>
         {label}
       </ThemedText>
-    </Container>
+    </Touchable>
   );
 }
 
-const Container = styled(Touchable)<{ $isSelected: boolean }>`
-  flex-direction: row;
-  align-items: center;
-  justify-content: center;
-  gap: 6px;
-  max-width: 100%;
-  min-height: ${MIN_TOUCH_SIZE}px;
-  padding: ${spacing.xs}px 14px;
-  border-radius: ${MIN_TOUCH_SIZE / 2}px;
-  border-width: 1px;
-  border-color: ${({ theme, $isSelected }) =>
-    $isSelected ? theme.colors.primary : theme.colors.divider};
-  background-color: ${({ theme, $isSelected }) =>
-    $isSelected ? theme.colors.primaryContainer : theme.colors.surface};
-`;
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 1,
+  },
+});

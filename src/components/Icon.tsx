@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { memo, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { TONES, type ColorName, type Tone } from '../theme/colors';
 
 interface IconProps {
@@ -11,7 +11,7 @@ interface IconProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({
+export const Icon = memo(function RenderIcon({
   icon: Glyph,
   color = 'text',
   size = 20,
@@ -22,7 +22,7 @@ export function Icon({
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});
 
 const CIRCLE_SIZES = { small: 36, regular: 44, large: 64 } as const;
 
@@ -33,29 +33,24 @@ interface IconCircleProps {
 }
 
 /** An icon in a tinted circle. */
-export function IconCircle({
+export const IconCircle = memo(function RenderIconCircle({
   icon: Glyph,
   tone = 'primary',
   size = 'regular',
 }: IconCircleProps): ReactElement {
   const { colors } = useTheme();
   const diameter = CIRCLE_SIZES[size];
+  const style: ViewStyle = {
+    width: diameter,
+    height: diameter,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: diameter / 2,
+    backgroundColor: colors[TONES[tone].background],
+  };
   return (
-    <Circle
-      aria-hidden
-      $diameter={diameter}
-      $color={colors[TONES[tone].background]}
-    >
+    <View aria-hidden style={style}>
       <Glyph color={colors[TONES[tone].foreground]} size={diameter / 2} />
-    </Circle>
+    </View>
   );
-}
-
-const Circle = styled.View<{ $diameter: number; $color: string }>`
-  width: ${({ $diameter }) => $diameter}px;
-  height: ${({ $diameter }) => $diameter}px;
-  border-radius: ${({ $diameter }) => $diameter / 2}px;
-  background-color: ${({ $color }) => $color};
-  align-items: center;
-  justify-content: center;
-`;
+});

@@ -16,6 +16,7 @@ import {
 
 const DateFormatterContext = createContext<DateFormatter | null>(null);
 const ReduceMotionContext = createContext(false);
+const FontScaleContext = createContext(1);
 
 function createLocaleFormatter(locale: DeviceLocale): DateFormatter {
   const { languageTag, uses24HourClock } = locale.getSettings();
@@ -26,11 +27,12 @@ function getLocaleKey(locale: DeviceLocale): string {
   return JSON.stringify([locale.getSettings(), new Date().getTimezoneOffset()]);
 }
 
-/** Reads the phone's locale and Reduce Motion settings once for all components, and follows changes. */
+/** Reads the phone's locale, text size and Reduce Motion settings once for all components, and follows changes. */
 export function SystemSettingsProvider({
   children,
 }: PropsWithChildren): ReactElement {
-  const { locale, lifecycle } = useServices();
+  const { locale, lifecycle, useFontScale } = useServices();
+  const fontScale = useFontScale();
   const [dateFormatter, setDateFormatter] = useState(() =>
     createLocaleFormatter(locale),
   );
@@ -58,7 +60,7 @@ export function SystemSettingsProvider({
   return (
     <DateFormatterContext value={dateFormatter}>
       <ReduceMotionContext value={isReduceMotionEnabled}>
-        {children}
+        <FontScaleContext value={fontScale}>{children}</FontScaleContext>
       </ReduceMotionContext>
     </DateFormatterContext>
   );
@@ -74,4 +76,8 @@ export function useDateFormatter(): DateFormatter {
 
 export function useReduceMotion(): boolean {
   return useContext(ReduceMotionContext);
+}
+
+export function useSystemFontScale(): number {
+  return useContext(FontScaleContext);
 }
