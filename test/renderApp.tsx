@@ -5,7 +5,7 @@ import type { LifecycleState } from '../src/services/AppLifecycle';
 import type { PersistedState } from '../src/store/persistedState';
 import { createTestServices, type TestServices } from './createTestServices';
 
-const PHONE_METRICS = {
+export const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };

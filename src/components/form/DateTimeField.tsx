@@ -1,12 +1,20 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Keyboard, type View } from 'react-native';
 import styled from 'styled-components/native';
 import type { DateTimePickerProps } from '../../services/DateTimePicker';
 import { useServices } from '../../services/Services';
 import { spacing } from '../../theme/spacing';
+import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { FocusedFieldContext } from '../screen/FormScrollView';
 import { Stack } from '../Stack';
 import { useDateFormatter } from '../SystemSettings';
 import { ThemedText } from '../ThemedText';
@@ -40,7 +48,19 @@ export function DateTimeField({
   const { DateTimePicker, clock } = useServices();
   const { formatDateAs, formatDayAndTime } = useDateFormatter();
   const [isOpen, setIsOpen] = useState(false);
-  const { label, mode } = pickerProps;
+  const containerRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+  const { label, mode, onChange } = pickerProps;
+  const pickerValue = value ?? clock.now();
+
+  // An inline picker can open below the viewport.
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    setFocusedField(containerRef.current);
+    return () => setFocusedField(null);
+  }, [isOpen, setFocusedField]);
 
   function formatValue(date: Date): string {
     return mode === 'datetime'
@@ -53,9 +73,14 @@ export function DateTimeField({
     setIsOpen(!isOpen);
   }
 
+  function acceptPickerValue(): void {
+    setIsOpen(false);
+    onChange(pickerValue);
+  }
+
   const text = value === null ? placeholder : formatValue(value);
   return (
-    <Stack gap="sm">
+    <Stack ref={containerRef} collapsable={false} gap="sm">
       <FieldLabel label={label} isOptional={isOptional} />
       <Box
         aria-label={`${label}, ${text}`}
@@ -74,9 +99,18 @@ export function DateTimeField({
       </Box>
       {isOpen && (
         <DateTimePicker
-          value={value ?? clock.now()}
+          value={pickerValue}
           onClose={() => setIsOpen(false)}
           {...pickerProps}
+        />
+      )}
+      {/* An inline picker reports only changes, so it cannot pick the value at which it opens. */}
+      {isOpen && value === null && (
+        <Button
+          variant="tonal"
+          size="small"
+          label={`Use ${formatValue(pickerValue)}`}
+          onPress={acceptPickerValue}
         />
       )}
       <FieldMessage error={error} hint={hint} />

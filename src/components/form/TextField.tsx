@@ -16,13 +16,16 @@ import {
 import styled, { useTheme } from 'styled-components/native';
 import { countCharacters } from '../../domain/text';
 import { getLengthError } from '../../domain/validation';
-import { useServices } from '../../services/Services';
 import { spacing } from '../../theme/spacing';
 import { fonts, textVariants } from '../../theme/typography';
 import { formatInteger } from '../../utils/formatCount';
 import { Icon } from '../Icon';
-import { FocusedFieldContext } from '../screen/FormScrollView';
+import {
+  FocusedFieldContext,
+  ViewportHeightContext,
+} from '../screen/FormScrollView';
 import { Inline, Stack } from '../Stack';
+import { useSystemFontScale } from '../SystemSettings';
 import { ThemedText } from '../ThemedText';
 import {
   fieldBoxStyle,
@@ -57,6 +60,8 @@ export interface TextFieldProps
 const { fontSize, lineHeight, maxScale } = textVariants.reading;
 const VERTICAL_PADDING = spacing.md;
 const QUIET_COUNT_THRESHOLD = 0.8;
+/** The part of the viewport that a multiline input leaves to its label. */
+const LABEL_ALLOWANCE = 48;
 
 function getHeight(lineCount: number, fontScale: number): number {
   return (
@@ -83,8 +88,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, mode } = useTheme();
-  const { useFontScale } = useServices();
-  const fontScale = useFontScale();
+  const fontScale = useSystemFontScale();
+  const viewportHeight = useContext(ViewportHeightContext);
   const [isFocused, setIsFocused] = useState(false);
   const containerRef = useRef<View>(null);
   const setFocusedField = useContext(FocusedFieldContext);
@@ -98,6 +103,11 @@ export function TextField({
     characterLimit !== undefined &&
     (!isCountQuiet || characterCount >= characterLimit * QUIET_COUNT_THRESHOLD);
 
+  // An input that fits the viewport scrolls its own text, so the caret stays above the keyboard.
+  const maxHeight = Math.min(
+    getHeight(maxLineCount, fontScale),
+    Math.max(viewportHeight - LABEL_ALLOWANCE, getHeight(2, fontScale)),
+  );
   const inputStyle: TextStyle = {
     flex: 1,
     minWidth: 0,
@@ -112,8 +122,8 @@ export function TextField({
     // iOS clips a single-line input that has a line height.
     ...(lineCount !== undefined && {
       lineHeight,
-      minHeight: getHeight(lineCount, 1),
-      maxHeight: getHeight(maxLineCount, fontScale),
+      minHeight: Math.min(getHeight(lineCount, 1), maxHeight),
+      maxHeight,
       textAlignVertical: 'top',
     }),
   };

@@ -1,4 +1,10 @@
-import { createContext, useCallback, useRef, type ReactElement } from 'react';
+import {
+  createContext,
+  useCallback,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -12,6 +18,9 @@ export const FocusedFieldContext = createContext<(field: View | null) => void>(
   () => undefined,
 );
 
+/** The visible height of the enclosing FormScrollView, which the keyboard reduces. */
+export const ViewportHeightContext = createContext(Infinity);
+
 /** A ScrollView that keeps the focused field in view when the keyboard shrinks it or the field grows. */
 export function FormScrollView({
   children,
@@ -21,6 +30,7 @@ export function FormScrollView({
   const contentRef = useRef<View>(null);
   const fieldRef = useRef<View | null>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
 
   const revealField = useCallback(() => {
     if (contentRef.current === null) {
@@ -57,7 +67,9 @@ export function FormScrollView({
         viewportRef.current.offset = event.nativeEvent.contentOffset.y;
       }}
       onLayout={event => {
-        viewportRef.current.height = event.nativeEvent.layout.height;
+        const { height } = event.nativeEvent.layout;
+        viewportRef.current.height = height;
+        setViewportHeight(height);
         revealField();
       }}
       onContentSizeChange={revealField}
@@ -65,7 +77,9 @@ export function FormScrollView({
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <FocusedFieldContext value={setFocusedField}>
-          {children}
+          <ViewportHeightContext value={viewportHeight}>
+            {children}
+          </ViewportHeightContext>
         </FocusedFieldContext>
       </View>
     </ScrollView>
