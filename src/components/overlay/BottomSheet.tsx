@@ -116,8 +116,10 @@ const Panel = styled(Animated.View)`
   max-width: ${MAX_CONTENT_WIDTH}px;
   border-top-left-radius: ${radii.panel}px;
   border-top-right-radius: ${radii.panel}px;
-  background-color: ${({ theme }) =>
-    theme.colors[theme.mode === 'light' ? 'surface' : 'background']};
+  border-width: 1px;
+  border-bottom-width: 0;
+  border-color: ${({ theme }) => theme.colors.divider};
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 const Handle = styled.View`
@@ -126,7 +128,8 @@ const Handle = styled.View`
   height: 5px;
   margin: 10px 0 ${spacing.xl}px;
   border-radius: 3px;
-  background-color: ${({ theme }) => theme.colors.divider};
+  opacity: 0.5;
+  background-color: ${({ theme }) => theme.colors.inputBorder};
 `;
 
 const Section = styled(ContentColumn)`

@@ -2,11 +2,14 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
 import { Button } from '../Button';
+import { useScreenFocus } from '../hooks/useScreenFocus';
 import { Dialog } from './Dialog';
 
 interface ConfirmationOptions {
@@ -19,37 +22,48 @@ interface ConfirmationOptions {
 
 type RequestConfirmation = (options: ConfirmationOptions) => Promise<boolean>;
 
-const ConfirmationContext = createContext<RequestConfirmation>(() => {
+interface ConfirmationRequest extends ConfirmationOptions {
+  resolve(isConfirmed: boolean): void;
+}
+
+/** Opens the dialog for `request`, and returns a function that cancels it if it is still open. */
+type OpenRequest = (request: ConfirmationRequest) => () => void;
+
+const ConfirmationContext = createContext<OpenRequest>(() => {
   throw new Error('useConfirmation requires a ConfirmationProvider');
 });
 
 export function ConfirmationProvider({
   children,
 }: PropsWithChildren): ReactElement {
-  const [request, setRequest] = useState<
-    ConfirmationOptions & { resolve(isConfirmed: boolean): void }
-  >();
+  // The request outlasts `isOpen`, so that its text stays during the closing transition.
+  const [request, setRequest] = useState<ConfirmationRequest>();
   const [isOpen, setIsOpen] = useState(false);
+  const pendingRequestRef = useRef<ConfirmationRequest>(null);
 
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    options =>
-      new Promise(resolve => {
-        setRequest(replacedRequest => {
-          replacedRequest?.resolve(false);
-          return { ...options, resolve };
-        });
-        setIsOpen(true);
-      }),
-    [],
+  const closeDialog = useCallback((isConfirmed: boolean) => {
+    pendingRequestRef.current?.resolve(isConfirmed);
+    pendingRequestRef.current = null;
+    setIsOpen(false);
+  }, []);
+
+  const openRequest = useCallback<OpenRequest>(
+    nextRequest => {
+      pendingRequestRef.current?.resolve(false);
+      pendingRequestRef.current = nextRequest;
+      setRequest(nextRequest);
+      setIsOpen(true);
+      return () => {
+        if (pendingRequestRef.current === nextRequest) {
+          closeDialog(false);
+        }
+      };
+    },
+    [closeDialog],
   );
 
-  function closeDialog(isConfirmed: boolean): void {
-    setIsOpen(false);
-    request?.resolve(isConfirmed);
-  }
-
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <ConfirmationContext value={openRequest}>
       {children}
       {request && (
         <Dialog
@@ -74,7 +88,29 @@ export function ConfirmationProvider({
   );
 }
 
-/** Returns a function that asks a question in a dialog and resolves to whether the user confirmed. */
+/**
+ * Returns a function that asks a question in a dialog and resolves to whether the user confirmed.
+ * It resolves to false if the calling component unmounts or its screen loses focus first.
+ */
 export function useConfirmation(): RequestConfirmation {
-  return useContext(ConfirmationContext);
+  const openRequest = useContext(ConfirmationContext);
+  const { subscribe } = useScreenFocus();
+  const cancelRef = useRef<() => void>(null);
+
+  useEffect(() => {
+    const cancelRequest = (): void => cancelRef.current?.();
+    const unsubscribe = subscribe(cancelRequest);
+    return () => {
+      unsubscribe();
+      cancelRequest();
+    };
+  }, [subscribe]);
+
+  return useCallback(
+    options =>
+      new Promise(resolve => {
+        cancelRef.current = openRequest({ ...options, resolve });
+      }),
+    [openRequest],
+  );
 }

@@ -61,6 +61,8 @@ const Panel = styled(Animated.View)`
   width: 88%;
   max-width: 420px;
   border-radius: ${radii.panel - spacing.sm}px;
+  border-width: 1px;
+  border-color: ${({ theme }) => theme.colors.divider};
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 

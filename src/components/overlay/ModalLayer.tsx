@@ -84,6 +84,8 @@ export function ModalLayer({
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={layerStyle}
+        // A layout-only view is flattened away, together with its escape handler.
+        collapsable={false}
         onAccessibilityEscape={onClose}
       >
         <Animated.View
