@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Pressable, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -41,6 +41,7 @@ function renderToast({
   type,
   text1,
   isVisible,
+  hide,
 }: ToastConfigParams<unknown>): ReactElement | null {
   if (text1 === undefined) {
     return null;
@@ -48,14 +49,17 @@ function renderToast({
   const isError = type === 'error';
   return (
     <ContentColumn aria-hidden={!isVisible}>
-      <Card gap="md" style={cardStyle}>
-        <IconCircle
-          icon={isError ? CircleAlert : CircleCheck}
-          tone={isError ? 'danger' : 'success'}
-          size="small"
-        />
-        <ThemedText variant="smallLabel">{text1}</ThemedText>
-      </Card>
+      {/* The toast covers the top bar, so a tap dismisses it. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={() => hide()}>
+        <Card gap="md" style={cardStyle}>
+          <IconCircle
+            icon={isError ? CircleAlert : CircleCheck}
+            tone={isError ? 'danger' : 'success'}
+            size="small"
+          />
+          <ThemedText variant="smallLabel">{text1}</ThemedText>
+        </Card>
+      </Pressable>
     </ContentColumn>
   );
 }
