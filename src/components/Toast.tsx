@@ -7,8 +7,10 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
+import { useTheme } from 'styled-components/native';
 import { spacing } from '../theme/spacing';
 import { Card } from './Card';
+import { useIsLargeText } from './hooks/useIsLargeText';
 import { IconCircle } from './Icon';
 import { ContentColumn } from './screen/ContentColumn';
 import { ThemedText } from './ThemedText';
@@ -37,12 +39,14 @@ const cardStyle: ViewStyle = {
   boxShadow: '0 6px 20px rgba(8, 9, 26, 0.22)',
 };
 
-function renderToast({
+function ToastCard({
   type,
   text1,
   isVisible,
   hide,
 }: ToastConfigParams<unknown>): ReactElement | null {
+  const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   if (text1 === undefined) {
     return null;
   }
@@ -51,17 +55,23 @@ function renderToast({
     <ContentColumn aria-hidden={!isVisible}>
       {/* The toast covers the top bar, so a tap dismisses it. */}
       <Pressable accessible={false} tabIndex={-1} onPress={() => hide()}>
-        <Card gap="md" style={cardStyle}>
-          <IconCircle
-            icon={isError ? CircleAlert : CircleCheck}
-            tone={isError ? 'danger' : 'success'}
-            size="small"
-          />
+        <Card gap="md" style={[cardStyle, { borderColor: colors.divider }]}>
+          {!isLargeText && (
+            <IconCircle
+              icon={isError ? CircleAlert : CircleCheck}
+              tone={isError ? 'danger' : 'success'}
+              size="small"
+            />
+          )}
           <ThemedText variant="smallLabel">{text1}</ThemedText>
         </Card>
       </Pressable>
     </ContentColumn>
   );
+}
+
+function renderToast(params: ToastConfigParams<unknown>): ReactElement {
+  return <ToastCard {...params} />;
 }
 
 const toastConfig: ToastConfig = { success: renderToast, error: renderToast };

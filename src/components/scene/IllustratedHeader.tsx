@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
-import styled from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/spacing';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { ContentColumn } from '../screen/ContentColumn';
@@ -46,19 +45,32 @@ export function HeaderTitle({
   title: string;
   subtitle: string;
 }): ReactElement {
+  const isBesideSun = !useIsLargeText();
   return (
-    <TitleBlock $isBesideSun={!useIsLargeText()}>
+    <View style={[styles.titleBlock, isBesideSun && styles.leftOfSun]}>
       <ThemedText role="heading" variant="title" color="onScene">
         {title}
       </ThemedText>
-      <ThemedText variant="smallLabel" weight="regular" color="onScene">
+      <ThemedText
+        variant="smallLabel"
+        weight="regular"
+        color="onScene"
+        style={isBesideSun && styles.clearOfGlow}
+      >
         {subtitle}
       </ThemedText>
-    </TitleBlock>
+    </View>
   );
 }
 
-const TitleBlock = styled.View<{ $isBesideSun: boolean }>`
-  max-width: ${({ $isBesideSun }) => ($isBesideSun ? 68 : 100)}%;
-  padding: ${spacing.md}px 0 0 ${spacing.xs}px;
-`;
+const styles = StyleSheet.create({
+  titleBlock: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    paddingLeft: spacing.xs,
+  },
+  // Ends at the sun's center.
+  leftOfSun: { maxWidth: '82%' },
+  // Closer to the sun, the glow lowers the contrast below 4.5:1.
+  clearOfGlow: { marginRight: 68 },
+});

@@ -101,7 +101,7 @@ export function PaywallScreen({
   return (
     <PanelScreen
       header={
-        <IllustratedHeader sunRise={0.5}>
+        <IllustratedHeader>
           <TopBar isOnScene isInColumn exitKind="close" onExit={closePaywall} />
           <HeaderTitle
             title="Morrow Pro"

@@ -76,5 +76,21 @@ for (const width of [320, 390]) {
 
       expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     });
+
+    test("the paywall's subtitle keeps 4.5:1 in the brightest free theme", async ({
+      page,
+      openPreview,
+    }) => {
+      await openPreview(
+        createState({ now, profile: { themeId: 'sea-glass' } }),
+      );
+      await press(page, 'Settings', 'tab');
+      await press(page, /^Theme/);
+      await press(page, /^Peony/, 'radio');
+
+      const contrast = await measureContrast(page.getByText('themes are free'));
+
+      expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    });
   });
 }
