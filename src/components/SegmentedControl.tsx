@@ -10,6 +10,8 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
+  /** Sizes the control by its labels. Set it inside a row, where Yoga widens the parent of growing segments to the whole line. */
+  isCompact?: boolean;
 }
 
 /** A single choice among a few short options. Segments wrap when they do not fit. */
@@ -18,6 +20,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isCompact = false,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <Track role="radiogroup" aria-label={label}>
@@ -29,6 +32,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-checked={isSelected}
             $isSelected={isSelected}
+            $isCompact={isCompact}
             onPress={() => onChange(option.value)}
           >
             <ThemedText
@@ -53,8 +57,11 @@ const Track = styled.View`
   background-color: ${({ theme }) => theme.colors.primaryContainer};
 `;
 
-const Segment = styled(Touchable)<{ $isSelected: boolean }>`
-  flex-grow: 1;
+const Segment = styled(Touchable)<{
+  $isSelected: boolean;
+  $isCompact: boolean;
+}>`
+  flex-grow: ${({ $isCompact }) => ($isCompact ? 0 : 1)};
   align-items: center;
   justify-content: center;
   min-width: ${MIN_TOUCH_SIZE}px;
