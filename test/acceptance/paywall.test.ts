@@ -73,7 +73,9 @@ describe('the offer', () => {
   it('states the renewal terms and who sees receipts', async () => {
     await openPaywall();
 
-    expect(screen.getByText(/^Renews automatically until/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Renews automatically\. Cancel in your/),
+    ).toBeOnTheScreen();
     expect(screen.getByText(/^Receipts reach anyone/)).toBeOnTheScreen();
   });
 

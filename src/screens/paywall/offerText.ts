@@ -20,5 +20,5 @@ export function formatRenewalTerms(
 ): string {
   const deadline =
     trialPeriod === null ? 'the next charge' : 'the trial ends to pay nothing';
-  return `Renews automatically until you cancel in your ${storeName} account. Cancel at least a day before ${deadline}.`;
+  return `Renews automatically. Cancel in your ${storeName} account at least a day before ${deadline}.`;
 }
