@@ -7,7 +7,7 @@ import type { Collection } from '../domain/records';
 export function copyCollection<Item>(
   draft: Draft<Collection<Item>>,
 ): Collection<Item> {
-  return { ...(original<Collection<Item>>(draft)) };
+  return { ...original<Collection<Item>>(draft) };
 }
 
 /** For a reducer: returns the collection with `record` under `key`. */

@@ -11,11 +11,13 @@ import {
   type PersistedState,
 } from './persistedState';
 import { notificationsSlice } from './slices/notifications';
+import { runtimeRestartSlice } from './slices/runtimeRestart';
 import { startupSlice } from './slices/startup';
 
 /** Slices that last only as long as the process. */
 const transientReducers = {
   notifications: notificationsSlice.reducer,
+  runtimeRestart: runtimeRestartSlice.reducer,
   startup: startupSlice.reducer,
 };
 

@@ -29,6 +29,12 @@ describe('createDateFormatter', () => {
     ).toBe('Yesterday');
   });
 
+  it('uses the Gregorian calendar in a locale that defaults to another', () => {
+    expect(
+      createDateFormatter('th-TH', true).formatDateAs('month', '2027-01-05'),
+    ).toContain('2027');
+  });
+
   it('adds the year to a day of another year', () => {
     expect(
       createDateFormatter('en-GB', true).formatDay('2026-12-20', new Date()),

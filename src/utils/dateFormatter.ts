@@ -56,6 +56,8 @@ export function createDateFormatter(
       languageTag,
       {
         ...FORMAT_OPTIONS[formatName],
+        // Some locales default to another calendar, which would not match the month grid.
+        calendar: 'gregory',
         hourCycle: uses24HourClock ? 'h23' : 'h12',
       },
     ));

@@ -1,8 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import type { UrgeAction, UrgeTypeId } from '../../domain/records';
 import { useServices } from '../../services/Services';
 import { useAppDispatch } from '../../store/hooks';
+import {
+  restartBlocked,
+  restartUnblocked,
+} from '../../store/slices/runtimeRestart';
 import { logUrge } from '../../store/thunks/urges';
 
 export interface Urge {
@@ -30,6 +34,13 @@ export function useUrge(): Urge {
   const [actions, setActions] = useState<UrgeAction[]>([]);
   const [isStepDone, setIsStepDone] = useState(false);
   const actionTaken = actions[actions.length - 1] ?? 'none';
+
+  useEffect(() => {
+    dispatch(restartBlocked());
+    return () => {
+      dispatch(restartUnblocked());
+    };
+  }, [dispatch]);
 
   function recordAction(action: UrgeAction): void {
     setActions([...actions, action]);

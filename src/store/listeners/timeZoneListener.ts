@@ -21,8 +21,13 @@ export const startTimeZoneListener: StartListener = ({
   let settleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function isRestartDue(): boolean {
+    const { profile, runtimeRestart } = getState();
     // Onboarding's answers have no draft, so they would not survive a restart.
-    return getState().profile !== null && deviceControls.hasTimeZoneChanged();
+    return (
+      profile !== null &&
+      runtimeRestart.blockerCount === 0 &&
+      deviceControls.hasTimeZoneChanged()
+    );
   }
 
   async function flushAndRestart(): Promise<void> {

@@ -18,6 +18,19 @@ describe('verifyPasscode', () => {
     expect(result).toEqual({ kind: 'stored', attempts });
   });
 
+  it('accepts the correct passcode when only the reset of the count fails', async () => {
+    const services = createLockedServices();
+    jest
+      .spyOn(services.passcodeStore, 'writeRecord')
+      .mockResolvedValueOnce()
+      .mockRejectedValueOnce(new Error('Disk full'));
+    const store = await launchStore(services);
+
+    const result = await store.dispatch(verifyPasscode(SAMPLE_PASSCODE));
+
+    expect(result).toEqual({ kind: 'correct' });
+  });
+
   it.each([SAMPLE_PASSCODE, WRONG_PASSCODE])(
     'gives no verdict on %s when the attempt cannot be counted',
     async passcode => {

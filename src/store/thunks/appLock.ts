@@ -69,7 +69,10 @@ export function verifyPasscode(
       if (passcode !== record.passcode) {
         return getStatus(countedRecord);
       }
-      await passcodeStore.writeRecord({ passcode, ...NO_FAILED_ATTEMPTS });
+      // If this reset fails, the passcode was still correct, and the next unlock resets the count.
+      await passcodeStore
+        .writeRecord({ passcode, ...NO_FAILED_ATTEMPTS })
+        .catch(() => undefined);
       return { kind: 'correct' };
     } catch {
       return { kind: 'unavailable' };
