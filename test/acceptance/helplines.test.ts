@@ -199,7 +199,7 @@ describe('helplines', () => {
   it('links to the safety plan after onboarding', async () => {
     await openHelplines('US');
 
-    await press(/^Your safety plan/);
+    await press(/^Safety plan/);
 
     expect(
       screen.getByRole('heading', { name: 'Safety plan' }),
@@ -212,6 +212,6 @@ describe('helplines', () => {
     await press('See helplines');
 
     expect(screen.getByRole('button', { name: /^Call 911/ })).toBeOnTheScreen();
-    expect(screen.queryByText('Your safety plan')).toBeNull();
+    expect(screen.queryByText('Safety plan')).toBeNull();
   });
 });

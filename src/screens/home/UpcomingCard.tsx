@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { useDateFormatter } from '../../components/SystemSettings';
 import { useCurrentRun, useProfile } from '../../hooks/useCount';
 import { formatCount } from '../../utils/formatCount';
+import { SafetyPlanRow } from '../common/SafetyPlanRow';
 
 /** What Home shows in place of the goal before the count starts. */
 export function UpcomingCard(): ReactElement {
@@ -25,13 +25,7 @@ export function UpcomingCard(): ReactElement {
         accessibilityHint="Changes the start"
         onPress={() => navigation.navigate('EditCount')}
       />
-      <Row
-        icon={Shield}
-        tone="success"
-        title="Safety plan"
-        subtitle="Fill it in while you are calm"
-        onPress={() => navigation.navigate('SafetyPlan')}
-      />
+      <SafetyPlanRow />
     </RowGroup>
   );
 }

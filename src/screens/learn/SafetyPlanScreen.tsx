@@ -119,7 +119,7 @@ function ContactLine({ contact }: { contact: string }): ReactElement {
           key={phoneNumber}
           label={`Call ${phoneNumber}`}
           phoneNumber={phoneNumber}
-          helplineName={contact}
+          recipientName={contact}
           icon={Phone}
           onOpen={() => callNumber(phoneNumber)}
         />

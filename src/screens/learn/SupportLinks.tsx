@@ -1,25 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
-import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
-import { useAppSelector } from '../../store/hooks';
+import { SafetyPlanRow } from '../common/SafetyPlanRow';
 
 export function SupportLinks(): ReactElement {
   const navigation = useNavigation();
-  const hasPlan = useAppSelector(state => state.safetyPlan !== null);
   return (
     <RowGroup>
-      <Row
-        icon={Shield}
-        tone="success"
-        title="Safety plan"
-        subtitle={
-          hasPlan ? 'Here when you need it' : 'Fill it in while you are calm'
-        }
-        onPress={() => navigation.navigate('SafetyPlan')}
-      />
+      <SafetyPlanRow />
       <Row
         icon={Phone}
         tone="success"

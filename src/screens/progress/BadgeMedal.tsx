@@ -16,7 +16,7 @@ import { Circle, Defs, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { Icon } from '../../components/Icon';
 import { MedalFrame } from './MedalFrame';
-import { VerticalGradient } from './VerticalGradient';
+import { MedalGradient } from './MedalGradient';
 
 interface MedalDesign {
   icon: LucideIcon;
@@ -88,16 +88,8 @@ export const BadgeMedal = memo(function RenderBadgeMedal({
         isEarned ? (
           <>
             <Defs>
-              <VerticalGradient
-                id={`${id}rim`}
-                top="sunTop"
-                bottom="sunBottom"
-              />
-              <VerticalGradient
-                id={`${id}sky`}
-                top="skyStart"
-                bottom="skyEnd"
-              />
+              <MedalGradient id={`${id}rim`} top="sunTop" bottom="sunBottom" />
+              <MedalGradient id={`${id}sky`} top="skyStart" bottom="skyEnd" />
             </Defs>
             <Path
               d={rimPath}

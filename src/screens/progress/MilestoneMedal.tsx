@@ -6,7 +6,7 @@ import { ProgressRing } from '../../components/ProgressRing';
 import { ThemedText } from '../../components/ThemedText';
 import type { TimelineEntry } from '../../domain/milestoneTimeline';
 import { MEDAL_RADIUS, MedalFrame } from './MedalFrame';
-import { VerticalGradient } from './VerticalGradient';
+import { MedalGradient } from './MedalGradient';
 
 interface MilestoneMedalProps {
   entry: TimelineEntry;
@@ -57,7 +57,7 @@ export function MilestoneMedal({
       shapes={
         <>
           <Defs>
-            <VerticalGradient id={gradientId} top="sunTop" bottom="sunBottom" />
+            <MedalGradient id={gradientId} top="sunTop" bottom="sunBottom" />
           </Defs>
           <Circle r={MEDAL_RADIUS} fill={`url(#${gradientId})`} />
         </>

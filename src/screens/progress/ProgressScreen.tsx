@@ -5,10 +5,8 @@ import {
   IllustratedHeader,
 } from '../../components/scene/IllustratedHeader';
 import { PanelScreen } from '../../components/screen/PanelScreen';
-import { getElapsedTime, getRunStatus } from '../../domain/runs';
 import { countResistedUrges } from '../../domain/urgeInsights';
-import { useClockValue } from '../../hooks/useClockValue';
-import { useCurrentRun } from '../../hooks/useCount';
+import { useElapsedDays, useIsUpcoming } from '../../hooks/useCount';
 import { useAppSelector } from '../../store/hooks';
 import { selectNightDates } from '../../store/selectors/nightChecks';
 import { StreakCard } from '../common/StreakCard';
@@ -22,13 +20,8 @@ import { useFocusedUrgeLogs } from './useFocusedUrgeLogs';
 
 export function ProgressScreen(): ReactElement {
   const navigation = useNavigation();
-  const run = useCurrentRun();
-  const isUpcoming = useClockValue(
-    now => getRunStatus(run, now) === 'upcoming',
-  );
-  const elapsedDays = useClockValue(
-    now => getElapsedTime(run.startAt, now).days,
-  );
+  const isUpcoming = useIsUpcoming();
+  const elapsedDays = useElapsedDays();
   const checkCount = useAppSelector(selectNightDates).length;
   const urgeLogs = useFocusedUrgeLogs();
   const resistedCount = useMemo(() => countResistedUrges(urgeLogs), [urgeLogs]);

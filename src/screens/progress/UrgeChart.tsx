@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Line, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
@@ -60,7 +60,7 @@ export function UrgeChart({
 }: UrgeChartProps): ReactElement {
   const { colors } = useTheme();
   const seriesStyles = useSeriesStyles();
-  const plotWidthRef = useRef(1);
+  const [plotWidth, setPlotWidth] = useState(1);
   // An even maximum keeps the middle label an integer.
   const axisMaximum =
     2 * Math.ceil(Math.max(MIN_AXIS_MAXIMUM, ...days.map(getUrgeTotal)) / 2);
@@ -72,9 +72,7 @@ export function UrgeChart({
 
   // Bars are narrower than a finger, so the plot is one target that picks the nearest.
   function selectNearestDay({ nativeEvent }: GestureResponderEvent): void {
-    const index = Math.floor(
-      (nativeEvent.locationX / plotWidthRef.current) * days.length,
-    );
+    const index = Math.floor((nativeEvent.locationX / plotWidth) * days.length);
     onSelect(Math.min(Math.max(index, 0), days.length - 1));
   }
 
@@ -133,13 +131,14 @@ export function UrgeChart({
           aria-label={label}
           style={styles.plot}
           onLayout={({ nativeEvent }) => {
-            plotWidthRef.current = nativeEvent.layout.width;
+            setPlotWidth(nativeEvent.layout.width);
           }}
           onStartShouldSetResponder={() => selectedIndex !== undefined}
           onResponderRelease={selectNearestDay}
         >
           <View style={styles.drawing}>
-            <Svg width="100%" height={CHART_HEIGHT}>
+            {/* On a phone, a shape sized in percent keeps its first size, so a new width needs a new Svg. */}
+            <Svg key={plotWidth} width="100%" height={CHART_HEIGHT}>
               {selectedIndex !== undefined && (
                 <Rect
                   x={getPercent(selectedIndex)}

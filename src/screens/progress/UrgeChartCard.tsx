@@ -88,6 +88,7 @@ export function UrgeChartCard({
           </ThemedText>
         </Stack>
         <SegmentedControl
+          isCompact
           label="Days shown"
           options={RANGE_OPTIONS}
           value={dayCount}

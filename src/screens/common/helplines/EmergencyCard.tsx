@@ -34,7 +34,7 @@ export function EmergencyCard({
         <NumberRow
           label={`Call ${emergencyNumber}`}
           phoneNumber={emergencyNumber}
-          helplineName="emergency services"
+          recipientName="emergency services"
           icon={Phone}
           isAvailable={canCall}
           isEmergency

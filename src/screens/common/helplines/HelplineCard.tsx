@@ -28,7 +28,7 @@ export function HelplineCard({
         <NumberRow
           label={`Call ${dial}`}
           phoneNumber={dial}
-          helplineName={name}
+          recipientName={name}
           icon={Phone}
           isAvailable={canCall}
           onOpen={() => callNumber(dial)}
@@ -43,7 +43,7 @@ export function HelplineCard({
               : `Text ${text.keyword} to ${text.number}`
           }
           phoneNumber={text.number}
-          helplineName={name}
+          recipientName={name}
           icon={MessageSquare}
           onOpen={() => textNumber(text.number, text.keyword)}
         />

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/screen/Screen';
 import { TopBar } from '../../../components/screen/TopBar';
 import { ThemedText } from '../../../components/ThemedText';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsOnboarded } from '../../../store/selectors/startup';
+import { SafetyPlanRow } from '../SafetyPlanRow';
 import { HelplineList } from './HelplineList';
 
 export function HelplinesScreen(): ReactElement {
@@ -18,13 +17,7 @@ export function HelplinesScreen(): ReactElement {
       <HelplineList />
       {isOnboarded && (
         <Card>
-          <Row
-            icon={Shield}
-            tone="success"
-            title="Your safety plan"
-            subtitle="A helpline can help you fill it in"
-            onPress={() => navigation.navigate('SafetyPlan')}
-          />
+          <SafetyPlanRow emptySubtitle="A helpline can help you fill it in" />
         </Card>
       )}
       <ThemedText variant="caption" color="secondaryText" align="center">

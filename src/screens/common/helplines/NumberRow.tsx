@@ -15,7 +15,7 @@ interface NumberRowProps {
   label: string;
   phoneNumber: string;
   /** Tells screen readers whose number it is. */
-  helplineName: string;
+  recipientName: string;
   icon: LucideIcon;
   /** False shows the number to copy from the start. */
   isAvailable?: boolean;
@@ -28,7 +28,7 @@ interface NumberRowProps {
 export function NumberRow({
   label,
   phoneNumber,
-  helplineName,
+  recipientName,
   icon,
   isAvailable = true,
   isEmergency = false,
@@ -49,7 +49,7 @@ export function NumberRow({
               size="small"
               icon={isLargeText ? undefined : icon}
               label={label}
-              aria-label={`${label}, ${helplineName}`}
+              aria-label={`${label}, ${recipientName}`}
               onPress={async () => setHasFailed(!(await onOpen()))}
             />
           </Stack>

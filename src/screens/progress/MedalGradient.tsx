@@ -3,18 +3,18 @@ import { LinearGradient, Stop } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme/colors';
 
-interface VerticalGradientProps {
+interface MedalGradientProps {
   id: string;
   top: ColorName;
   bottom: ColorName;
 }
 
 /** A gradient between two theme colors, for the Defs of an Svg. */
-export function VerticalGradient({
+export function MedalGradient({
   id,
   top,
   bottom,
-}: VerticalGradientProps): ReactElement {
+}: MedalGradientProps): ReactElement {
   const { colors } = useTheme();
   return (
     <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
