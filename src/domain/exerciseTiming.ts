@@ -10,7 +10,7 @@ export interface ExercisePosition {
   hint: string;
 }
 
-export function getRoundSeconds({ phases }: Exercise): number {
+function getRoundSeconds({ phases }: Exercise): number {
   return phases.reduce((total, phase) => total + phase.seconds, 0);
 }
 

@@ -20,6 +20,9 @@ export const PROFILE_LIMITS = {
   ruleLength: 120,
 } as const;
 
+/** The draft of the label and the start in Settings. */
+export const COUNT_DRAFT_KEY = 'settings/count';
+
 export type LabelValues = Pick<Profile, 'exLabel'>;
 export type StartValues = Pick<Profile, 'startMode' | 'startAt'>;
 export type ReasonValues = Pick<Profile, 'reason'>;

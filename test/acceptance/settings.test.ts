@@ -1,37 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import {
-  createProEntitlement,
   createRuns,
   createState,
   getDaysAgo,
 } from '../../dev/sampleData/builders';
-import type { PersistedState } from '../../src/store/persistedState';
-import { createTestServices, type TestServices } from '../createTestServices';
+import { createTestServices } from '../createTestServices';
 import {
   advanceTime,
   launchApp,
   pickDate,
   press,
   renderApp,
-  setLifecycleState,
   typeText,
 } from '../renderApp';
-
-async function openSetting(
-  rowName: RegExp,
-  state: PersistedState = createState(),
-): Promise<TestServices> {
-  const services = await renderApp(state);
-  await press('Settings', 'tab');
-  await press(rowName);
-  return services;
-}
-
-async function confirmDeletion(): Promise<void> {
-  await typeText('Type DELETE to confirm', ' delete ');
-  await press('Delete everything');
-  await advanceTime(2000);
-}
+import { openSetting } from '../settings';
 
 describe('editing the count', () => {
   it('moves the start of the only run and creates no other', async () => {
@@ -88,6 +70,18 @@ describe('editing the count', () => {
       ).toBeOnTheScreen();
     },
   );
+
+  it('drops an unsaved start when a contact begins a new run', async () => {
+    const services = await openSetting(/^Count setup/);
+    await pickDate(/^Last contact/, '2026-12-01T10:00');
+    await press('Back');
+    await press('Home', 'tab');
+    await press('We were in touch');
+
+    await press('Start a new count');
+
+    expect((await services.readStoredState()).drafts).toEqual({});
+  });
 
   it('keeps the run when only the label changes', async () => {
     const state = createState();
@@ -213,44 +207,6 @@ describe('reminder settings', () => {
     await press(/^Exact timing/);
 
     expect(services.notifier.settingsOpenCount).toBe(1);
-  });
-});
-
-describe('"Delete all data"', () => {
-  it('returns to onboarding with nothing stored or scheduled', async () => {
-    const services = await openSetting(/^Delete all data/);
-    expect(services.notifier.getScheduled()).not.toEqual([]);
-
-    await confirmDeletion();
-
-    expect(
-      screen.getByRole('button', { name: 'Start my count' }),
-    ).toBeOnTheScreen();
-    expect([...services.rows.keys()]).toEqual([]);
-    expect(services.notifier.getScheduled()).toEqual([]);
-  });
-
-  it('is disabled until the word is typed', async () => {
-    await openSetting(/^Delete all data/);
-
-    await typeText('Type DELETE to confirm', 'delet');
-
-    expect(
-      screen.getByRole('button', { name: 'Delete everything' }),
-    ).toBeDisabled();
-  });
-
-  it('makes a subscriber Pro again at the next store check', async () => {
-    const services = await openSetting(
-      /^Delete all data/,
-      createState({ entitlement: createProEntitlement() }),
-    );
-    await confirmDeletion();
-
-    await setLifecycleState(services, 'background');
-    await setLifecycleState(services, 'active');
-
-    expect((await services.readStoredState()).entitlement.isPro).toBe(true);
   });
 });
 

@@ -24,7 +24,7 @@ interface MedalDesign {
   lobeCount: number;
 }
 
-export const MEDAL_DESIGNS: Record<string, MedalDesign> = {
+const MEDAL_DESIGNS: Record<string, MedalDesign> = {
   'urges-1': { icon: Waves, lobeCount: 8 },
   'checks-1': { icon: Moon, lobeCount: 6 },
   'exercises-1': { icon: Wind, lobeCount: 12 },

@@ -5,6 +5,7 @@ import { useDateFormatter } from '../../components/SystemSettings';
 import { createCorrectedStartSchema } from '../../domain/contactReport';
 import { getRunStatus } from '../../domain/runs';
 import {
+  COUNT_DRAFT_KEY,
   createStartSchema,
   labelSchema,
   type LabelValues,
@@ -49,7 +50,7 @@ export function EditCountScreen(): ReactElement {
     <SettingForm<CountValues>
       title="Count setup"
       description="This corrects your current count. To start a new one, use “We were in touch” on Home."
-      draftKey={`settings/count/${run.id}`}
+      draftKey={COUNT_DRAFT_KEY}
       initialValues={{ exLabel, startMode, startAt: run.startAt }}
       getSchema={getSchema}
       createSaveThunk={editCount}

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type Joi from 'joi';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement, ReactNode } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/screen/Screen';
 import { TopBar } from '../../components/screen/TopBar';
@@ -12,6 +10,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { useAppDispatch } from '../../store/hooks';
 import type { SaveOptions } from '../../store/thunks/storage';
 import type { SaveThunk } from '../../store/types';
+import { RestoredDraftBanner } from '../common/RestoredDraftBanner';
 import type { FieldsProps } from '../common/setup/FieldsProps';
 
 interface SettingFormProps<Values> {
@@ -53,14 +52,7 @@ export function SettingForm<Values extends object>({
       header={<TopBar title={title} onExit={navigation.goBack} />}
       footer={<Button label="Save" onPress={form.submit} />}
     >
-      {form.isDraftRestored && (
-        <Banner
-          icon={PenLine}
-          message="These changes aren't saved yet"
-          actionLabel="Discard"
-          onPress={form.discardChanges}
-        />
-      )}
+      <RestoredDraftBanner form={form} isNew={false} />
       <ThemedText color="secondaryText">{description}</ThemedText>
       {renderFields({
         values: form.values,

@@ -1,5 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Collection, Draft } from '../../domain/records';
+import { COUNT_DRAFT_KEY } from '../../domain/setup';
+import { contactUndone } from '../events';
+import { contactReported } from './runs';
 
 const initialState: Collection<Draft> = {};
 
@@ -16,6 +19,12 @@ export const draftsSlice = createSlice({
     draftDiscarded(state, { payload: draftKey }: PayloadAction<string>) {
       delete state[draftKey];
     },
+  },
+  extraReducers: builder => {
+    // That draft holds the start of the run that these actions replace.
+    builder.addMatcher(isAnyOf(contactReported, contactUndone), state => {
+      delete state[COUNT_DRAFT_KEY];
+    });
   },
 });
 

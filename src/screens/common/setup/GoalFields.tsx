@@ -84,6 +84,6 @@ const PresetCard = styled(Card)`
   flex-grow: 1;
   align-items: center;
   gap: 0px;
-  padding-left: 8px;
-  padding-right: 8px;
+  padding-left: 0px;
+  padding-right: 0px;
 `;
