@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
-import { setTimeOfDay } from '../../src/domain/time';
+import { getLocalDate, setTimeOfDay } from '../../src/domain/time';
 import type { DateTimePickerProps } from '../../src/services/DateTimePicker';
 
 const INPUT_KINDS = {
@@ -34,7 +34,7 @@ export function BrowserDateTimePicker({
         if (target.value !== '') {
           onChange(
             mode === 'time'
-              ? setTimeOfDay(value, target.value)
+              ? setTimeOfDay(getLocalDate(value), target.value)
               : dayjs(target.value).toDate(),
           );
         }

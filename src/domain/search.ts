@@ -24,7 +24,7 @@ const REPLACED_PATTERN = new RegExp(
 const FOLD_COST_FACTOR = 25;
 /** The fixed cost of a record, in compared characters. */
 const RECORD_COST = 400;
-/** The cost at which a batch ends: two unfolded entries of 5,000 characters, or 46 folded ones. */
+/** The cost at which a batch ends: two uncached entries of 5,000 characters. */
 const BATCH_COST_LIMIT = 250_000;
 
 const EXCERPT_LENGTH = 320;
@@ -56,6 +56,11 @@ export function getSearchTerms(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
 
+/** A term holds no whitespace, so it is found in the distinct folded words, which take less memory. */
+function getDistinctWords(text: string): string {
+  return [...new Set(foldText(text).split(/\s+/))].join(' ');
+}
+
 export interface SearchBatch<Item> {
   matches: Item[];
   /** The `startIndex` of the next batch; `records.length` after the last. */
@@ -70,26 +75,26 @@ export type BatchSearch<Item> = (
 
 /**
  * Creates a search that does a bounded amount of work per call, so that the caller can yield
- * between batches. Records are immutable, so each one's folded text is cached by its identity.
+ * between batches. Records are immutable, so each one's words are cached by its identity.
  */
 export function createBatchSearch<Item extends object>(
   getText: (record: Item) => string,
 ): BatchSearch<Item> {
-  const foldedTexts = new WeakMap<Item, string>();
+  const cachedWords = new WeakMap<Item, string>();
   return (records, terms, startIndex) => {
     const matches: Item[] = [];
     let nextIndex = startIndex;
     let cost = 0;
     while (nextIndex < records.length && cost < BATCH_COST_LIMIT) {
       const record = records[nextIndex++];
-      const cachedText = foldedTexts.get(record);
-      const text = cachedText ?? foldText(getText(record));
-      if (cachedText === undefined) {
-        foldedTexts.set(record, text);
+      if (!cachedWords.has(record)) {
+        const text = getText(record);
+        cachedWords.set(record, getDistinctWords(text));
         cost += text.length * FOLD_COST_FACTOR;
       }
-      cost += RECORD_COST + text.length * terms.length;
-      if (terms.every(term => text.includes(term))) {
+      const words = cachedWords.get(record) ?? '';
+      cost += RECORD_COST + words.length * terms.length;
+      if (terms.every(term => words.includes(term))) {
         matches.push(record);
       }
     }

@@ -18,13 +18,19 @@ export function splitDuration(milliseconds: number): Duration {
   };
 }
 
-export function getLocalDate(date: Date | string): LocalDate {
-  return dayjs(date).format('YYYY-MM-DD');
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
 }
 
-/** Returns the local `timeOfDay` ("HH:mm") on the calendar day of `date`. */
-export function setTimeOfDay(date: Date | LocalDate, timeOfDay: string): Date {
-  return dayjs(`${getLocalDate(date)}T${timeOfDay}`).toDate();
+export function getLocalDate(date: Date | string): LocalDate {
+  // Scheduling calls this for each of 30 nights on a save, where dayjs's format() took milliseconds.
+  const day = dayjs(date);
+  return `${day.year()}-${padNumber(day.month() + 1)}-${padNumber(day.date())}`;
+}
+
+/** Returns the local `timeOfDay` ("HH:mm") on `date`. */
+export function setTimeOfDay(date: LocalDate, timeOfDay: string): Date {
+  return dayjs(`${date}T${timeOfDay}`).toDate();
 }
 
 /** Returns a Date that shows `timeOfDay` ("HH:mm"), on a day without a daylight-saving change. */
