@@ -46,7 +46,7 @@ export function Dialog({
                 <ModalTitle title={title} />
                 <ThemedText color="secondaryText">{message}</ThemedText>
               </Stack>
-              <Stack gap="xs">{children}</Stack>
+              <Stack gap="sm">{children}</Stack>
             </Content>
           </FormScrollView>
         </Panel>

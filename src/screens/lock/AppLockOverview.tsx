@@ -45,7 +45,7 @@ export function AppLockOverview({
           tone={isLockOn ? 'success' : 'primary'}
         />
         <ThemedText role="heading" variant="subtitle" align="center">
-          {isLockOn ? 'Morrow is protected' : 'Keep Morrow private'}
+          {isLockOn ? 'Morrow has a passcode' : 'Keep Morrow private'}
         </ThemedText>
         <ThemedText color="secondaryText" align="center">
           {isLockOn
