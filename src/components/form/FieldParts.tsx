@@ -1,9 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement } from 'react';
+import { useContext, useRef, type ReactElement } from 'react';
+import type { View } from 'react-native';
 import { css } from 'styled-components/native';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme/spacing';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../Icon';
+import { RevealViewContext } from '../screen/FormScrollView';
 import { Inline } from '../Stack';
 import { ThemedText } from '../ThemedText';
 
@@ -26,7 +28,7 @@ export function FieldLabel({
   );
 }
 
-/** Shows and announces `error`, or shows `hint` while there is none. */
+/** Shows, announces and scrolls to `error`, or shows `hint` while there is none. */
 export function FieldMessage({
   error,
   hint,
@@ -34,10 +36,16 @@ export function FieldMessage({
   error?: string;
   hint?: string;
 }): ReactElement | null {
+  const revealView = useContext(RevealViewContext);
+  const errorRef = useRef<View>(null);
   useAnnouncement(error);
   if (error !== undefined) {
     return (
-      <Inline gap="sm">
+      <Inline
+        ref={errorRef}
+        gap="sm"
+        onLayout={() => revealView(errorRef.current)}
+      >
         <Icon icon={CircleAlert} color="danger" size={16} />
         <ThemedText variant="caption" color="danger">
           {error}

@@ -18,6 +18,11 @@ export const FocusedFieldContext = createContext<(field: View | null) => void>(
   () => undefined,
 );
 
+/** Scrolls down, once, until the given view is visible. */
+export const RevealViewContext = createContext<(view: View | null) => void>(
+  () => undefined,
+);
+
 /** The visible height of the enclosing FormScrollView, which the keyboard reduces. */
 export const ViewportHeightContext = createContext(Infinity);
 
@@ -32,22 +37,24 @@ export function FormScrollView({
   const viewportRef = useRef({ offset: 0, height: 0 });
   const [viewportHeight, setViewportHeight] = useState(Infinity);
 
-  const revealField = useCallback(() => {
+  const revealView = useCallback((view: View | null) => {
     if (contentRef.current === null) {
       return;
     }
-    fieldRef.current?.measureLayout(
-      contentRef.current,
-      (_left, top, _width, height) => {
-        const offsetAtBottom =
-          top + height + spacing.md - viewportRef.current.height;
-        const offset = Math.min(offsetAtBottom, top);
-        if (offset > viewportRef.current.offset) {
-          scrollViewRef.current?.scrollTo({ y: offset });
-        }
-      },
-    );
+    view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const offsetAtBottom =
+        top + height + spacing.md - viewportRef.current.height;
+      const offset = Math.min(offsetAtBottom, top);
+      if (offset > viewportRef.current.offset) {
+        scrollViewRef.current?.scrollTo({ y: offset });
+      }
+    });
   }, []);
+
+  const revealField = useCallback(
+    () => revealView(fieldRef.current),
+    [revealView],
+  );
 
   const setFocusedField = useCallback(
     (field: View | null) => {
@@ -78,7 +85,7 @@ export function FormScrollView({
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <FocusedFieldContext value={setFocusedField}>
           <ViewportHeightContext value={viewportHeight}>
-            {children}
+            <RevealViewContext value={revealView}>{children}</RevealViewContext>
           </ViewportHeightContext>
         </FocusedFieldContext>
       </View>

@@ -6,12 +6,14 @@ import { useState, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/Icon';
+import { ContentColumn } from '../../components/screen/ContentColumn';
 import { SceneScreen } from '../../components/screen/SceneScreen';
 import { Inline, Stack } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../store/hooks';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/spacing';
+import { HelpButton } from '../common/HelpButton';
 import { PhoneSafetySheet } from './PhoneSafetySheet';
 import { ReadFailureNotice } from './ReadFailureNotice';
 
@@ -40,6 +42,11 @@ export function OnboardingIntroScreen(): ReactElement {
   return (
     <SceneScreen
       sunRise={1.3}
+      header={
+        <HelpRow align="flex-end">
+          <HelpButton />
+        </HelpRow>
+      }
       skyContent={
         <>
           <ThemedText role="heading" variant="display" color="onScene">
@@ -120,6 +127,11 @@ function TextLink({
     </LinkTarget>
   );
 }
+
+/** On a small phone the link to the helplines is below the fold, so this one is always in view. */
+const HelpRow = styled(ContentColumn)`
+  margin: ${spacing.sm}px 0 -${spacing.md}px;
+`;
 
 const Disclaimer = styled(Stack)`
   margin: ${spacing.sm}px 0 -${spacing.md}px;

@@ -8,7 +8,6 @@ import { TextField } from '../../../components/form/TextField';
 import { Grid } from '../../../components/Grid';
 import { Stack } from '../../../components/Stack';
 import { ThemedText } from '../../../components/ThemedText';
-import { getMilestone } from '../../../content/milestones';
 import {
   GOAL_PRESETS,
   MAX_GOAL_DAYS,
@@ -16,6 +15,13 @@ import {
 } from '../../../domain/goal';
 import { formatCount } from '../../../utils/formatCount';
 import type { FieldsProps } from './FieldsProps';
+
+const PRESET_NAMES = {
+  14: '2 weeks',
+  30: '1 month',
+  60: '2 months',
+  90: '3 months',
+};
 
 export function GoalFields({
   values: { goalChoice, customGoal },
@@ -46,7 +52,7 @@ export function GoalFields({
                 color="secondaryText"
                 align="center"
               >
-                days · {getMilestone(days).title.toLowerCase()}
+                days · {PRESET_NAMES[days]}
               </ThemedText>
             </PresetCard>
           );
@@ -84,6 +90,6 @@ const PresetCard = styled(Card)`
   flex-grow: 1;
   align-items: center;
   gap: 0px;
-  padding-left: 0px;
-  padding-right: 0px;
+  padding-left: 4px;
+  padding-right: 4px;
 `;
