@@ -3,6 +3,7 @@ import { useContext, useRef, type ReactElement } from 'react';
 import type { View } from 'react-native';
 import { css } from 'styled-components/native';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme/spacing';
+import { formatInteger } from '../../utils/formatCount';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 import { RevealViewContext } from '../screen/FormScrollView';
@@ -56,6 +57,24 @@ export function FieldMessage({
   return hint === undefined ? null : (
     <ThemedText variant="caption" color="secondaryText">
       {hint}
+    </ThemedText>
+  );
+}
+
+export function CharacterCount({
+  count,
+  limit,
+}: {
+  count: number;
+  limit: number;
+}): ReactElement {
+  return (
+    <ThemedText
+      variant="cell"
+      weight="regular"
+      color={count > limit ? 'danger' : 'secondaryText'}
+    >
+      {formatInteger(count)} / {formatInteger(limit)}
     </ThemedText>
   );
 }

@@ -1,38 +1,23 @@
 import type { LucideIcon } from 'lucide-react-native';
-import {
-  useContext,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import {
-  TextInput,
-  type TextInputProps,
-  type TextStyle,
-  type View,
-} from 'react-native';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { countCharacters } from '../../domain/text';
 import { getLengthError } from '../../domain/validation';
 import { spacing } from '../../theme/spacing';
 import { fonts, textVariants } from '../../theme/typography';
-import { formatInteger } from '../../utils/formatCount';
 import { Icon } from '../Icon';
-import {
-  FocusedFieldContext,
-  ViewportHeightContext,
-} from '../screen/FormScrollView';
+import { ViewportHeightContext } from '../screen/FormScrollView';
 import { Inline, Stack } from '../Stack';
 import { useSystemFontScale } from '../SystemSettings';
-import { ThemedText } from '../ThemedText';
 import {
+  CharacterCount,
   fieldBoxStyle,
   FieldLabel,
   FieldMessage,
   type FieldBoxProps,
 } from './FieldParts';
+import { useTextInput } from './useTextInput';
 
 export interface TextFieldProps
   extends Omit<TextInputProps, 'maxLength' | 'multiline' | 'style'> {
@@ -87,12 +72,13 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors, mode } = useTheme();
+  const { colors } = useTheme();
   const fontScale = useSystemFontScale();
   const viewportHeight = useContext(ViewportHeightContext);
-  const [isFocused, setIsFocused] = useState(false);
-  const containerRef = useRef<View>(null);
-  const setFocusedField = useContext(FocusedFieldContext);
+  const { containerRef, isFocused, baseInputProps } = useTextInput({
+    onFocus,
+    onBlur,
+  });
   const characterCount = countCharacters(value);
   const isOverLimit =
     characterLimit !== undefined && characterCount > characterLimit;
@@ -138,23 +124,8 @@ export function TextField({
           value={value}
           multiline={lineCount !== undefined}
           style={inputStyle}
-          maxFontSizeMultiplier={maxScale}
-          placeholderTextColor={colors.secondaryText}
-          cursorColor={colors.primary}
-          keyboardAppearance={mode}
           underlineColorAndroid="transparent"
-          autoComplete="off"
-          importantForAutofill="no"
-          onFocus={event => {
-            setIsFocused(true);
-            setFocusedField(containerRef.current);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            setFocusedField(null);
-            onBlur?.(event);
-          }}
+          {...baseInputProps}
           {...inputProps}
         />
         {trailing && <Trailing>{trailing}</Trailing>}
@@ -165,13 +136,7 @@ export function TextField({
             <FieldMessage error={shownError} hint={hint} />
           </Stack>
           {isCountShown && (
-            <ThemedText
-              variant="cell"
-              weight="regular"
-              color={isOverLimit ? 'danger' : 'secondaryText'}
-            >
-              {formatInteger(characterCount)} / {formatInteger(characterLimit)}
-            </ThemedText>
+            <CharacterCount count={characterCount} limit={characterLimit} />
           )}
         </Inline>
       )}

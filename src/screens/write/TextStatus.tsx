@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { FieldMessage } from '../../components/form/FieldParts';
+import { CharacterCount, FieldMessage } from '../../components/form/FieldParts';
 import { Inline, Stack } from '../../components/Stack';
-import { ThemedText } from '../../components/ThemedText';
 import { countCharacters } from '../../domain/text';
 import { getLengthError } from '../../domain/validation';
-import { formatInteger } from '../../utils/formatCount';
 
 interface TextStatusProps {
   text: string;
@@ -27,9 +25,7 @@ export function TextStatus({
       <Stack isFlexible>
         <FieldMessage error={error} />
       </Stack>
-      <ThemedText variant="cell" weight="regular" color="secondaryText">
-        {formatInteger(countCharacters(text))} / {formatInteger(characterLimit)}
-      </ThemedText>
+      <CharacterCount count={countCharacters(text)} limit={characterLimit} />
     </Inline>
   );
 }

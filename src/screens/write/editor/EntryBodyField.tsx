@@ -1,23 +1,12 @@
-import {
-  useContext,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
-import {
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  type View,
-} from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import {
   fieldBoxStyle,
   FieldLabel,
   type FieldBoxProps,
 } from '../../../components/form/FieldParts';
-import { FocusedFieldContext } from '../../../components/screen/FormScrollView';
+import { useTextInput } from '../../../components/form/useTextInput';
 import { Stack } from '../../../components/Stack';
 import { ENTRY_BODY_LIMIT } from '../../../domain/writing';
 import { spacing } from '../../../theme/spacing';
@@ -33,7 +22,7 @@ interface EntryBodyFieldProps
   ref?: Ref<TextInput>;
 }
 
-const { fontSize, lineHeight, maxScale } = textVariants.reading;
+const { fontSize, lineHeight } = textVariants.reading;
 
 /**
  * A multiline field that fills the screen's free height. Its text never sizes it, so it shrinks
@@ -46,15 +35,8 @@ export function EntryBodyField({
   error,
   ...inputProps
 }: EntryBodyFieldProps): ReactElement {
-  const { colors, mode } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
-  const containerRef = useRef<View>(null);
-  const setFocusedField = useContext(FocusedFieldContext);
-
-  function changeFocus(hasFocus: boolean): void {
-    setIsFocused(hasFocus);
-    setFocusedField(hasFocus ? containerRef.current : null);
-  }
+  const { colors } = useTheme();
+  const { containerRef, isFocused, baseInputProps } = useTextInput();
 
   return (
     <Stack
@@ -70,14 +52,7 @@ export function EntryBodyField({
           aria-label={label}
           value={value}
           style={[styles.input, { color: colors.text, fontSize, lineHeight }]}
-          maxFontSizeMultiplier={maxScale}
-          placeholderTextColor={colors.secondaryText}
-          cursorColor={colors.primary}
-          keyboardAppearance={mode}
-          autoComplete="off"
-          importantForAutofill="no"
-          onFocus={() => changeFocus(true)}
-          onBlur={() => changeFocus(false)}
+          {...baseInputProps}
           {...inputProps}
         />
       </Box>
