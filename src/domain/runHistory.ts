@@ -1,15 +1,10 @@
 import { canViewHistoryItem } from './freeLimits';
 import type { Run } from './records';
+import { getRunLength } from './runs';
 
 export interface RunTotals {
   longestMs: number;
   totalMs: number;
-}
-
-/** Returns the length of `run` in milliseconds; 0 before it starts. */
-export function getRunLength(run: Run, now: Date): number {
-  const endTime = run.endAt === null ? now.getTime() : Date.parse(run.endAt);
-  return Math.max(0, endTime - Date.parse(run.startAt));
 }
 
 export function getRunTotals(runs: readonly Run[], now: Date): RunTotals {

@@ -20,12 +20,14 @@ export function getRemainingTime(endAt: IsoTimestamp, now: Date): Duration {
   return splitDuration(Date.parse(endAt) - now.getTime());
 }
 
-/** Returns the length of `run` up to its end, or up to `now` while it is open. */
+/** Returns the milliseconds of `run` up to its end, or up to `now` while it is open; 0 before it starts. */
+export function getRunLength(run: Run, now: Date): number {
+  const endTime = run.endAt === null ? now.getTime() : Date.parse(run.endAt);
+  return Math.max(0, endTime - Date.parse(run.startAt));
+}
+
 export function getRunDuration(run: Run, now: Date): Duration {
-  return getElapsedTime(
-    run.startAt,
-    run.endAt === null ? now : new Date(run.endAt),
-  );
+  return splitDuration(getRunLength(run, now));
 }
 
 /** Returns the run fields for `startAt`. Milestones already behind `now` are not announced. */

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { formatTwoDigits } from '../utils/formatCount';
 import type { Duration } from '../utils/formatDuration';
 import type { LocalDate } from './records';
 
@@ -18,14 +19,12 @@ export function splitDuration(milliseconds: number): Duration {
   };
 }
 
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 export function getLocalDate(date: Date | string): LocalDate {
   // Scheduling calls this for each of 30 nights on a save, where dayjs's format() took milliseconds.
   const day = dayjs(date);
-  return `${day.year()}-${padNumber(day.month() + 1)}-${padNumber(day.date())}`;
+  return `${day.year()}-${formatTwoDigits(day.month() + 1)}-${formatTwoDigits(
+    day.date(),
+  )}`;
 }
 
 /** Returns the local `timeOfDay` ("HH:mm") on `date`. */

@@ -3,6 +3,10 @@ export function formatInteger(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
+export function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
 export function getNounForm(
   count: number,
   singular: string,

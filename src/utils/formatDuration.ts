@@ -1,4 +1,4 @@
-import { formatCount } from './formatCount';
+import { formatCount, formatTwoDigits } from './formatCount';
 
 export interface Duration {
   days: number;
@@ -21,6 +21,6 @@ export function formatDuration({ days, hours, minutes }: Duration): string {
 
 /** Formats `totalSeconds` as "m:ss". */
 export function formatMinutesAndSeconds(totalSeconds: number): string {
-  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  const seconds = formatTwoDigits(totalSeconds % 60);
   return `${Math.floor(totalSeconds / 60)}:${seconds}`;
 }

@@ -15,6 +15,7 @@ import { textVariants } from '../../theme/typography';
 import {
   formatCount,
   formatInteger,
+  formatTwoDigits,
   getNounForm,
 } from '../../utils/formatCount';
 
@@ -75,7 +76,7 @@ function TimeUnit({
         align="center"
         style={{ width }}
       >
-        {String(value).padStart(2, '0')}
+        {formatTwoDigits(value)}
       </ThemedText>
       <ThemedText variant="smallLabel" weight="regular" color="onScene">
         {unit}

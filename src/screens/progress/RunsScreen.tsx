@@ -9,11 +9,8 @@ import { TopBar } from '../../components/screen/TopBar';
 import { Stack } from '../../components/Stack';
 import { ThemedText } from '../../components/ThemedText';
 import type { Run } from '../../domain/records';
-import {
-  getRunLength,
-  getRunTotals,
-  getVisibleRuns,
-} from '../../domain/runHistory';
+import { getRunTotals, getVisibleRuns } from '../../domain/runHistory';
+import { getRunLength } from '../../domain/runs';
 import { splitDuration } from '../../domain/time';
 import { useIsPro } from '../../hooks/useIsPro';
 import { spacing } from '../../theme/spacing';

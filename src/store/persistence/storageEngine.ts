@@ -48,9 +48,7 @@ export function createStorageEngine({
     return enqueueOperation(async () => {
       const rows = await database.readRows();
       savedState = decodeState(rows);
-      return {
-        isEmpty: savedState.profile === null && Object.keys(rows).length === 0,
-      };
+      return { isEmpty: Object.keys(rows).length === 0 };
     });
   }
 
